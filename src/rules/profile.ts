@@ -1,0 +1,56 @@
+import {CURRENCIES, SUBSTITUTE_PRESETS, type Currency} from './currencies';
+import {decimal, money, ZERO, type Money} from './money';
+import type {Profile, Substitute, Wage} from './records';
+
+export function defaultProfile(currency: Currency): Profile {
+  return {
+    currency,
+    incomeMode: 'monthly',
+    annualReturn: '0.03',
+    largeThreshold: CURRENCIES[currency].largeThreshold,
+  };
+}
+
+export function defaultSubstitutes(currency: Currency): Substitute[] {
+  return SUBSTITUTE_PRESETS.map(preset => ({
+    id: preset,
+    preset,
+    unitPrice: CURRENCIES[currency].unitPrices[preset],
+  }));
+}
+
+/** After a change of currency, prices the user never touched take the new currency's defaults. */
+export function reseedSubstitutes(
+  substitutes: readonly Substitute[],
+  from: Currency,
+  to: Currency,
+): Substitute[] {
+  return substitutes.map(substitute =>
+    'preset' in substitute &&
+    substitute.unitPrice === CURRENCIES[from].unitPrices[substitute.preset]
+      ? {...substitute, unitPrice: CURRENCIES[to].unitPrices[substitute.preset]}
+      : substitute,
+  );
+}
+
+export function wageOf({
+  incomeMode,
+  income,
+  hoursPerMonth,
+}: Profile): Wage | undefined {
+  const hours = incomeMode === 'hourly' ? 1 : hoursPerMonth;
+  return income && income !== ZERO && hours ? {pay: income, hours} : undefined;
+}
+
+export function monthlyIncomeOf({
+  incomeMode,
+  income,
+  hoursPerMonth,
+}: Profile): Money | undefined {
+  if (incomeMode === 'monthly') {
+    return income;
+  }
+  return income && hoursPerMonth
+    ? money(decimal(income).times(hoursPerMonth))
+    : undefined;
+}

@@ -1,0 +1,5 @@
+import type {Entitlement} from '../rules/records';
+
+export interface BillingService {
+  getEntitlements(): Promise<Entitlement[]>;
+}

@@ -1,0 +1,6 @@
+import type {Subscribe} from './subscription';
+
+export interface Lifecycle {
+  onResume: Subscribe;
+  onBackground: Subscribe;
+}

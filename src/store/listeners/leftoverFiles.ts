@@ -1,0 +1,3 @@
+import type {Listener} from '../types';
+
+export const sweepLeftoverFiles: Listener = () => {};

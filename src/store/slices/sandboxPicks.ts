@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const sandboxPicksSlice = createSlice({
+  name: 'sandboxPicks',
+  initialState: {},
+  reducers: {},
+});
