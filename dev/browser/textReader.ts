@@ -1,0 +1,5 @@
+import type {TextReader} from '../../src/services/textReader';
+
+export function createBrowserTextReader(): TextReader {
+  return {read: async () => []};
+}

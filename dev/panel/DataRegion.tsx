@@ -1,0 +1,31 @@
+import type {Device} from '../standIns';
+import {Region} from './Region';
+
+const SAMPLES = {
+  'Three months': 'demo',
+  '5,000 items': '5000',
+  'Long names': 'extreme',
+};
+
+export function DataRegion({device}: {device: Device}) {
+  async function reinstall() {
+    await device.storage.removeMany(await device.storage.getAllKeys());
+    await device.reminders.cancelAll();
+    device.reminders.timesAsked.set(0);
+    location.reload();
+  }
+  return (
+    <Region name="Sample data">
+      <div className="controls">
+        {Object.entries(SAMPLES).map(([label, sample]) => (
+          <button
+            key={sample}
+            onClick={() => location.assign(`?sample=${sample}`)}>
+            {label}
+          </button>
+        ))}
+        <button onClick={reinstall}>Fresh install</button>
+      </div>
+    </Region>
+  );
+}

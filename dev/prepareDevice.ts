@@ -1,0 +1,74 @@
+import {pickLanguage} from '../src/i18n';
+import {PRODUCTS, type ProductKey} from '../src/rules/products';
+import {LINK_PREFIX} from '../src/services/links';
+import {replaceStoredData} from '../src/store/persist/engine';
+import {freshData, type UserData} from '../src/store/userData';
+import {sampleNamed} from './samples';
+import type {Device} from './standIns';
+import {STORE_MODES} from './standIns/billing';
+
+/** The states that have an address. `data` is for tests that bring their own records. */
+export type Preparation = Partial<
+  Record<
+    | 'now'
+    | 'sample'
+    | 'store'
+    | 'owns'
+    | 'offline'
+    | 'photos'
+    | 'notifications'
+    | 'open',
+    string
+  >
+> & {data?: Partial<UserData>};
+
+export async function prepareDevice(
+  device: Device,
+  {
+    now,
+    sample,
+    data,
+    store,
+    owns,
+    offline,
+    photos,
+    notifications,
+    open,
+  }: Preparation,
+) {
+  const {billing, clock, storage} = device;
+  if (now) {
+    clock.moveTo(now);
+  }
+  billing.mode.set(STORE_MODES.find(mode => mode === store) ?? 'succeed');
+  device.network.offline.set(offline === '1');
+  device.photoLibrary.denied.set(photos === 'denied');
+  device.reminders.denied.set(notifications === 'denied');
+  const owned = owns
+    ?.split(',')
+    .filter((key): key is ProductKey => key in PRODUCTS);
+  if (owned) {
+    billing.owned.set(owned);
+  }
+  if (sample || data || (owned && (await storage.getAllKeys()).length === 0)) {
+    const language = pickLanguage(
+      'system',
+      device.locale.region().languageTags,
+    );
+    await device.reminders.cancelAll();
+    await replaceStoredData(storage, {
+      ...freshData,
+      ...(sample ? sampleNamed(sample, clock.now(), language) : {}),
+      ...data,
+      entitlements: (owned ?? []).map(key => ({
+        productId: PRODUCTS[key].id,
+        kind: PRODUCTS[key].kind,
+        active: true,
+        verifiedAt: clock.now(),
+      })),
+    });
+  }
+  if (open) {
+    device.links.open(LINK_PREFIX + open);
+  }
+}

@@ -1,0 +1,60 @@
+import {transformAsync} from '@babel/core';
+import {fileURLToPath} from 'node:url';
+import {defineConfig} from 'vite';
+
+const here = path => fileURLToPath(new URL(path, import.meta.url));
+
+// `.web.js` picks the libraries' own browser code. The app has no such files.
+const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+const worklets = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: {include: /\.[jt]sx?$/, exclude: /\/\.cache\/vite\//},
+      code: /['"]worklet['"]|react-native-reanimated|react-native-gesture-handler/,
+    },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        plugins: ['react-native-worklets/plugin'],
+        parserOpts: {
+          plugins: filename.endsWith('.ts')
+            ? ['typescript']
+            : ['typescript', 'jsx'],
+        },
+      });
+      return {code: result.code, map: null};
+    },
+  },
+};
+
+export default defineConfig(({mode}) => {
+  const define = {__DEV__: String(mode !== 'production'), global: 'globalThis'};
+  return {
+    root: here('.'),
+    cacheDir: here('../.cache/vite'),
+    define,
+    plugins: [worklets],
+    resolve: {
+      alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+      extensions,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: {extensions},
+        plugins: [worklets],
+        transform: {define},
+      },
+    },
+    build: {
+      outDir: here('../build/preview'),
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 4000,
+      // The text recogniser finds its data by file name.
+      rolldownOptions: {output: {assetFileNames: 'assets/[name][extname]'}},
+    },
+  };
+});

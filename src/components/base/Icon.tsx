@@ -1,0 +1,22 @@
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
+import {inkOf, useTheme, type Ink} from '../../styles';
+
+export type IconName = IoniconsIconName;
+
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: {
+  name: IconName;
+  size?: number;
+  color?: Ink;
+}) {
+  const theme = useTheme();
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={inkOf(theme, color)} />
+  );
+}

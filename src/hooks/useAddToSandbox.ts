@@ -1,0 +1,5 @@
+import type {OpenItem} from '../rules/records';
+
+export function useAddToSandbox(): (item: OpenItem) => void {
+  return () => {};
+}

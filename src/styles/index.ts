@@ -1,0 +1,4 @@
+export * from './layout';
+export * from './themes';
+export * from './tokens';
+export * from './useTheme';

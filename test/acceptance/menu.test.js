@@ -1,0 +1,20 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {renderApp} from '../support/renderApp';
+
+test('the menu leads to each section', async () => {
+  await renderApp({sample: 'demo'});
+  for (const name of [
+    'Sandbox',
+    'Scenarios',
+    'Report',
+    'Settings',
+    'Wish list',
+    'Budgets & Goals',
+  ]) {
+    fireEvent.press(screen.getByRole('button', {name: 'Open menu'}));
+    fireEvent.press(
+      await screen.findByRole('button', {name, includeHiddenElements: true}),
+    );
+    expect(await screen.findByRole('heading', {name})).toBeOnTheScreen();
+  }
+});

@@ -1,0 +1,77 @@
+import {test} from '../support/browser';
+import {reach, scenes} from '../support/scenes';
+
+const LOOKS = {
+  light390: {viewport: {width: 390, height: 844}},
+  darkZh430: {
+    viewport: {width: 430, height: 932},
+    colorScheme: 'dark',
+    locale: 'zh-CN',
+  },
+  long320: {viewport: {width: 320, height: 640}, longNames: true},
+  text200: {viewport: {width: 390, height: 844}, doubleText: true},
+  tablet: {viewport: {width: 820, height: 1180}},
+};
+
+const TALLEST = 3200;
+
+/** A browser has no system text size, so this doubles each size that a phone would scale. */
+function doubleTextSizes() {
+  for (const {style} of document.getElementById('react-native-stylesheet').sheet
+    .cssRules) {
+    for (const property of ['fontSize', 'lineHeight']) {
+      if (style?.[property].endsWith('px') && !style.font) {
+        style[property] = `calc(${style[property]} * var(--text-scale, 2))`;
+      }
+    }
+  }
+}
+
+function hiddenHeight() {
+  const scrollers = [
+    ...document.querySelectorAll(
+      'div:not([aria-hidden="true"], [aria-hidden="true"] *)',
+    ),
+  ].filter(element => getComputedStyle(element).overflowY === 'auto');
+  return Math.max(
+    0,
+    ...scrollers.map(element => element.scrollHeight - element.clientHeight),
+  );
+}
+
+for (const [look, {longNames, doubleText, ...options}] of Object.entries(
+  LOOKS,
+)) {
+  test.describe(look, () => {
+    test.use(options);
+    for (const scene of scenes) {
+      test(scene.name, async ({app, page}) => {
+        await reach(
+          app,
+          scene,
+          longNames && scene.address?.sample === 'demo'
+            ? {sample: 'extreme'}
+            : {},
+        );
+        if (doubleText) {
+          await page.addStyleTag({
+            content: '[data-testid=bar-title] {--text-scale: 1.3}',
+          });
+          await page.evaluate(doubleTextSizes);
+        }
+        const {width, height} = options.viewport;
+        await page.setViewportSize({
+          width,
+          height: Math.min(
+            TALLEST,
+            height + (await page.evaluate(hiddenHeight)),
+          ),
+        });
+        await page.waitForTimeout(300);
+        await page.screenshot({
+          path: `build/screenshots/${scene.name}.${look}.png`,
+        });
+      });
+    }
+  });
+}
