@@ -1,3 +1,4 @@
+import type {LocalDate} from './calendar';
 import {CURRENCIES, SUBSTITUTE_PRESETS, type Currency} from './currencies';
 import {decimal, money, ZERO, type Money} from './money';
 import type {Profile, Substitute, Wage} from './records';
@@ -9,6 +10,35 @@ export function defaultProfile(currency: Currency): Profile {
     annualReturn: '0.03',
     largeThreshold: CURRENCIES[currency].largeThreshold,
   };
+}
+
+/** What the profile form collects. */
+export type ProfileDraft = Pick<Profile, 'currency' | 'incomeMode'> &
+  Partial<Omit<Profile, 'balance'>> & {balance?: Money};
+
+/** An unchanged balance keeps its date, so that editing something else does not make it look fresh. */
+export function reviseProfile(
+  before: Profile,
+  {balance, ...draft}: ProfileDraft,
+  today: LocalDate,
+): Profile {
+  const defaults = defaultProfile(draft.currency);
+  return {
+    ...draft,
+    annualReturn: draft.annualReturn ?? defaults.annualReturn,
+    largeThreshold: draft.largeThreshold ?? defaults.largeThreshold,
+    balance:
+      balance === before.balance?.amount
+        ? before.balance
+        : balance && {amount: balance, on: today},
+  };
+}
+
+export function isDefaultThreshold(
+  threshold: Money | undefined,
+  currency: Currency,
+): boolean {
+  return threshold === CURRENCIES[currency].largeThreshold;
 }
 
 export function defaultSubstitutes(currency: Currency): Substitute[] {

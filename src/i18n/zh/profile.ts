@@ -1,3 +1,84 @@
 import type * as en from '../en';
 
-export const profile: typeof en.profile = {};
+export const profile: typeof en.profile = {
+  title: '个人资料',
+  saved: '资料已保存。',
+  welcome: {
+    step: '第 {{step}} 步，共 {{steps}} 步',
+    cost: {
+      title: '看清真实代价',
+      text: '要工作多久，会不会超支，目标推迟几天。',
+    },
+    wait: {title: '先冷静一下', text: '大额或特别心动的东西，先放一两天。'},
+    keep: {title: '想清楚再决定', text: '想买就买；放弃了，就看看留住了多少。'},
+    private: '无需注册，数据只保存在本机',
+    restore: '从备份恢复',
+    numbers: '你的收支',
+    intro: '填个大概就行，没填的以后可以在设置里补上。',
+  },
+  worth: {
+    title: '你的一小时值',
+    unknown: '填写收入和工时后显示',
+    month: '每月工作 {{hours}} 小时，收入 {{amount}}',
+    needsHours: '填写工时后可算出月收入',
+  },
+  groups: {
+    work: {title: '工作', note: '把价格换算成工时'},
+    cash: {title: '现金流', note: '推算未来 30 天余额'},
+    assumptions: '计算参数',
+  },
+  modes: {label: '计薪方式', monthly: '按月', hourly: '按小时'},
+  fields: {
+    currency: '币种',
+    monthly: '月收入',
+    hourly: '时薪',
+    hoursPerMonth: '每月工时',
+    balance: '当前余额',
+    fixedMonthlyOut: '每月固定支出',
+    payday: '发薪日',
+    everydaySpending: '每月日常开销',
+    annualReturn: '预期年化收益率',
+    largeThreshold: '大额门槛',
+  },
+  hints: {
+    income: '税后到手的金额。',
+    hoursPerMonth: '全职一般为 160 到 175 小时。',
+    balance: '今天可以动用的钱。',
+    balanceDate: '填写于 {{date}}。',
+    fixedMonthlyOut: '房租、贷款和各类账单，没有就填 0。',
+    payday: '每月 1 到 {{last}} 号，更晚发薪请填 {{last}}。',
+    everydaySpending: '吃饭、交通等。',
+    annualReturn: '这笔钱拿去理财大概能有的收益。',
+    largeThreshold: '达到这个价格冷静 24 小时，达到三倍则冷静 48 小时。',
+  },
+  curveNeeds: '30 天余额曲线还需要：<b>{{fields}}</b>。',
+  listSeparator: '、',
+  currencyChange: {
+    title: '把币种改为{{currency}}？',
+    message:
+      '已有金额只更换币种，不按汇率换算：{{before}} 会变成 {{after}}。只有你没改过的默认值会随之调整。',
+    confirm: '更改币种',
+  },
+  balance: {
+    title: '更新余额',
+    estimated:
+      '根据 {{date}}的余额 <b>{{amount}}</b> 和此后的收支估算，请对照账户核对一下。',
+    entered: '上次记录：{{date}}，<b>{{amount}}</b>。',
+  },
+  currencies: {
+    CNY: '人民币',
+    USD: '美元',
+    EUR: '欧元',
+    GBP: '英镑',
+    JPY: '日元',
+    KRW: '韩元',
+    HKD: '港币',
+    TWD: '新台币',
+    SGD: '新加坡元',
+    AUD: '澳元',
+    CAD: '加元',
+    NZD: '新西兰元',
+    CHF: '瑞士法郎',
+    INR: '印度卢比',
+  },
+};
