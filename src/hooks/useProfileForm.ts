@@ -4,7 +4,11 @@ import {CURRENCIES, type Currency} from '../rules/currencies';
 import {LAST_PAYDAY, MAX_HOURS_PER_MONTH} from '../rules/limits';
 import {decimal} from '../rules/money';
 import {parseAmount} from '../rules/parseAmount';
-import {isDefaultThreshold, type ProfileDraft} from '../rules/profile';
+import {
+  defaultProfile,
+  isDefaultThreshold,
+  type ProfileDraft,
+} from '../rules/profile';
 import {profileSchema, type Profile} from '../rules/records';
 import {selectProfile} from '../store/selectors/finances';
 import {selectLanguage} from '../store/selectors/session';
@@ -71,6 +75,8 @@ export function useProfileForm(onSubmit: (draft: ProfileDraft) => unknown) {
     saved,
     /** In the currency being chosen. */
     format,
+    /** What the return and the threshold fall back to when left blank. */
+    defaults: typedValues(defaultProfile(currency), format),
     dirty: form.dirty || currency !== saved.currency,
     chooseCurrency(next: Currency) {
       if (

@@ -1,6 +1,6 @@
 import type {LocalDate} from './calendar';
 import {CURRENCIES, SUBSTITUTE_PRESETS, type Currency} from './currencies';
-import {decimal, money, ZERO, type Money} from './money';
+import {decimal, money, ZERO, type Decimal, type Money} from './money';
 import type {Profile, Substitute, Wage} from './records';
 
 export function defaultProfile(currency: Currency): Profile {
@@ -63,20 +63,28 @@ export function reseedSubstitutes(
   );
 }
 
+type Pay = Pick<Profile, 'incomeMode' | 'income' | 'hoursPerMonth'>;
+
 export function wageOf({
   incomeMode,
   income,
   hoursPerMonth,
-}: Profile): Wage | undefined {
+}: Pay): Wage | undefined {
   const hours = incomeMode === 'hourly' ? 1 : hoursPerMonth;
   return income && income !== ZERO && hours ? {pay: income, hours} : undefined;
+}
+
+/** For showing only: hours of work are worked out from the wage, which is not yet divided. */
+export function hourlyRateOf(pay: Pay): Decimal | undefined {
+  const wage = wageOf(pay);
+  return wage && decimal(wage.pay).div(wage.hours);
 }
 
 export function monthlyIncomeOf({
   incomeMode,
   income,
   hoursPerMonth,
-}: Profile): Money | undefined {
+}: Pay): Money | undefined {
   if (incomeMode === 'monthly') {
     return income;
   }

@@ -2,6 +2,8 @@ export const profile = {
   title: 'Profile',
   saved: 'Profile saved.',
   welcome: {
+    skip: 'Skip',
+    continue: 'Continue',
     step: 'Step {{step}} of {{steps}}',
     cost: {
       title: 'See what it really costs',
@@ -63,7 +65,7 @@ export const profile = {
   currencyChange: {
     title: 'Change the currency to {{currency}}?',
     message:
-      'Your amounts are relabelled, not converted: {{before}} becomes {{after}}. Only defaults that you never changed get new values.',
+      'Your amounts are relabelled, not converted: 100 {{from}} becomes 100 {{to}}. Only defaults that you never changed get new values.',
     confirm: 'Change currency',
   },
   balance: {

@@ -4,6 +4,8 @@ export const profile: typeof en.profile = {
   title: '个人资料',
   saved: '资料已保存。',
   welcome: {
+    skip: '跳过',
+    continue: '继续',
     step: '第 {{step}} 步，共 {{steps}} 步',
     cost: {
       title: '看清真实代价',
@@ -56,7 +58,7 @@ export const profile: typeof en.profile = {
   currencyChange: {
     title: '把币种改为{{currency}}？',
     message:
-      '已有金额只更换币种，不按汇率换算：{{before}} 会变成 {{after}}。只有你没改过的默认值会随之调整。',
+      '已有金额只更换币种，不按汇率换算：100 {{from}} 会变成 100 {{to}}。只有你没改过的默认值会随之调整。',
     confirm: '更改币种',
   },
   balance: {
