@@ -30,6 +30,7 @@ export const common = {
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   ready: 'Ready',
+  today: 'Today',
   timeLeft: {hours: '{{amount}} h left', minutes: '{{amount}} min left'},
   discard: {
     title: 'Discard your changes?',

@@ -32,6 +32,7 @@ export const common: typeof en.common = {
   stars_one: '{{count}} 星',
   stars_other: '{{count}} 星',
   ready: '待决定',
+  today: '今天',
   timeLeft: {hours: '剩 {{amount}} 小时', minutes: '剩 {{amount}} 分钟'},
   discard: {
     title: '不保存就离开？',

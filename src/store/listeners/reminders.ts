@@ -1,3 +1,4 @@
+import {shallowEqual} from 'react-redux';
 import {planReminders} from '../../rules/reminders';
 import {LINK_PREFIX} from '../../services/links';
 import type {Reminder} from '../../services/reminders';
@@ -46,33 +47,54 @@ export const syncReminders: Listener = ({
   getState,
   services: {reminders, clock},
 }) => {
-  const sync = oneAtATime(async () => {
-    if (
-      !getState().device.askedForNotifications &&
-      wantedReminders(getState(), clock.now()).length > 0
-    ) {
+  const scheduled = new Map<string, Reminder>();
+  const wantedNow = () => wantedReminders(getState(), clock.now());
+  const hasAsked = () => getState().device.askedForNotifications;
+
+  async function isAllowed() {
+    if (!hasAsked() && wantedNow().length > 0) {
       await reminders.requestPermission();
       dispatch(notificationsRequested());
     }
     const allowed = await reminders.isAllowed();
-    dispatch(
-      notificationPermissionRead({
-        denied: !allowed && getState().device.askedForNotifications,
-      }),
-    );
+    dispatch(notificationPermissionRead({denied: !allowed && hasAsked()}));
+    return allowed;
+  }
+
+  async function schedule(reminder: Reminder) {
+    await reminders.schedule(reminder);
+    scheduled.set(reminder.id, reminder);
+  }
+
+  const sync = oneAtATime(async () => {
+    if (!(await isAllowed()) || !getState().settings.notificationsOn) {
+      return reminders.cancelAll();
+    }
     const pending = await reminders.pendingIds();
-    const wanted = allowed ? wantedReminders(getState(), clock.now()) : [];
+    const wanted = wantedNow();
     await reminders.cancel(
       pending.filter(id => !wanted.some(reminder => reminder.id === id)),
     );
-    for (const reminder of wanted) {
-      await reminders.schedule(reminder);
-    }
+    const changed = wanted.filter(
+      reminder =>
+        !pending.includes(reminder.id) ||
+        !shallowEqual(reminder, scheduled.get(reminder.id)),
+    );
+    // One that falls due in this very moment is refused, which must not cost the others.
+    await Promise.allSettled(changed.map(schedule));
+  });
+
+  listen({
+    actionCreator: appOpened,
+    effect() {
+      // Android can drop an alarm and still list it, so each is set again.
+      scheduled.clear();
+      return sync();
+    },
   });
   listen({
-    predicate: (action, state, before) =>
-      appOpened.match(action) ||
-      inputs.some(select => select(state) !== select(before)),
+    predicate: (_, state, before) =>
+      inputs.some(select => select(before) !== select(state)),
     effect: sync,
   });
 };

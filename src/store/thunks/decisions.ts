@@ -1,14 +1,9 @@
 import type {LocalDate, Timestamp} from '../../rules/calendar';
 import {extendCooling} from '../../rules/cooling';
-import {goalGap} from '../../rules/cost/goals';
+import {goalGap, isUnfinished} from '../../rules/cost/goals';
 import {blockItem, buyItem, canUndoBlock} from '../../rules/items';
 import {money, smaller} from '../../rules/money';
-import {
-  isOpen,
-  type BlockedItem,
-  type Goal,
-  type RegretAnswer,
-} from '../../rules/records';
+import {isOpen, type BlockedItem, type RegretAnswer} from '../../rules/records';
 import {
   blockPutTowardsGoal,
   blocksUndone,
@@ -45,8 +40,9 @@ export const giveUp =
     return blocked;
   };
 
+/** Gives whether it was still in time. */
 export const undoGiveUp =
-  (ids: readonly string[]): AppThunk =>
+  (ids: readonly string[]): AppThunk<boolean> =>
   (dispatch, getState) => {
     dispatch(catchUp());
     const state = getState();
@@ -55,17 +51,24 @@ export const undoGiveUp =
       .filter(item => item?.status === 'blocked')
       .filter(item => canUndoBlock(item, selectToday(state)));
     dispatch(blocksUndone(undoable));
+    return undoable.length > 0;
   };
 
 export const putTowardsGoal =
-  (id: string, goal: Goal): AppThunk =>
+  (ids: readonly string[], goalId: string): AppThunk =>
   (dispatch, getState) => {
-    const item = selectItem(getState(), id);
-    if (item?.status === 'blocked' && !item.goalDeposit) {
-      const amount = money(smaller(item.price, goalGap(goal)));
-      dispatch(
-        blockPutTowardsGoal({...item, goalDeposit: {goalId: goal.id, amount}}),
-      );
+    for (const id of ids) {
+      const item = selectItem(getState(), id);
+      const goal = getState().goals.find(candidate => candidate.id === goalId);
+      if (
+        goal &&
+        isUnfinished(goal) &&
+        item?.status === 'blocked' &&
+        !item.goalDeposit
+      ) {
+        const amount = money(smaller(item.price, goalGap(goal)));
+        dispatch(blockPutTowardsGoal({...item, goalDeposit: {goalId, amount}}));
+      }
     }
   };
 

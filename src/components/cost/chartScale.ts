@@ -1,0 +1,44 @@
+import {CURVE_DAYS} from '../../rules/cost/curve';
+
+export const CHART_HEIGHT = 176;
+const MARGIN = {top: 10, right: 10, bottom: 24, left: 42};
+
+/** Round values, about three steps apart, that cover `low` to `high`. */
+export function axisTicks(low: number, high: number): number[] {
+  const rough = Math.max(high - low, 3) / 4;
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step =
+    power * ([1, 2, 5].find(factor => factor * power >= rough) ?? 10);
+  const first = Math.ceil(low / step);
+  return Array.from(
+    {length: Math.floor(high / step) - first + 1},
+    (_, index) => (first + index) * step,
+  );
+}
+
+/** Maps days and balances to points in a chart of this width. Zero is always in view. */
+export function chartScale(values: readonly number[], width: number) {
+  const least = Math.min(0, ...values);
+  const most = Math.max(0, ...values);
+  const air = Math.max(most - least, 3) * 0.07;
+  const [low, high] = [least - air, most + air];
+  const plot = {
+    left: MARGIN.left,
+    right: width - MARGIN.right,
+    top: MARGIN.top,
+    bottom: CHART_HEIGHT - MARGIN.bottom,
+  };
+  const dayWidth = (plot.right - plot.left) / CURVE_DAYS;
+  return {
+    plot,
+    dayWidth,
+    ticks: axisTicks(low, high),
+    x: (day: number) => plot.left + day * dayWidth,
+    y: (value: number) =>
+      plot.bottom - ((value - low) / (high - low)) * (plot.bottom - plot.top),
+    dayAt: (x: number) =>
+      Math.min(CURVE_DAYS, Math.max(0, Math.round((x - plot.left) / dayWidth))),
+  };
+}
+
+export type ChartScale = ReturnType<typeof chartScale>;
