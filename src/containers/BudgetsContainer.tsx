@@ -1,10 +1,67 @@
-import {Screen} from '../components/base';
-import type {StackProps} from '../navigation/routes';
+import {useState} from 'react';
+import {useAppSelector} from '../hooks/useStore';
+import type {StackProps, StackRoutes} from '../navigation/routes';
+import {BudgetsScreen} from '../screens/BudgetsScreen';
+import {
+  selectBudgets,
+  selectExpensesIn,
+  selectGoals,
+} from '../store/selectors/finances';
+import {selectThisMonth} from '../store/selectors/session';
+import {CategoryEditor} from './CategoryEditor';
+import {GoalEditor} from './GoalEditor';
+import {SpendingEditor} from './SpendingEditor';
 
-export function BudgetsContainer({navigation}: StackProps<'Budgets'>) {
+interface Editor {
+  of: 'category' | 'goal' | 'spending';
+  id?: string;
+}
+
+function requestedEditor({categoryId, goalId}: StackRoutes['Budgets'] = {}):
+  Editor | undefined {
+  if (goalId) {
+    return {of: 'goal', id: goalId};
+  }
+  return categoryId ? {of: 'category', id: categoryId} : undefined;
+}
+
+export function BudgetsContainer({
+  navigation,
+  route: {params},
+}: StackProps<'Budgets'>) {
+  const month = useAppSelector(selectThisMonth);
+  const budgets = useAppSelector(selectBudgets);
+  const goals = useAppSelector(selectGoals);
+  const spendingEntered = useAppSelector(
+    state => selectExpensesIn(state, month).length > 0,
+  );
+  const [section, setSection] = useState(
+    params?.section ?? (params?.goalId ? 'goals' : 'budgets'),
+  );
+  const [editor, setEditor] = useState(requestedEditor(params));
+  const closeEditor = () => setEditor(undefined);
+
   return (
-    <Screen title="Budgets & Goals" onBack={navigation.goBack}>
-      {null}
-    </Screen>
+    <>
+      <BudgetsScreen
+        section={section}
+        month={month}
+        budgets={budgets}
+        spendingEntered={spendingEntered}
+        goals={goals}
+        onSection={setSection}
+        onEditCategory={id => setEditor({of: 'category', id})}
+        onUpdateSpending={() => setEditor({of: 'spending'})}
+        onEditGoal={id => setEditor({of: 'goal', id})}
+        onBack={navigation.goBack}
+      />
+      {editor?.of === 'category' && (
+        <CategoryEditor categoryId={editor.id} onClose={closeEditor} />
+      )}
+      {editor?.of === 'spending' && <SpendingEditor onClose={closeEditor} />}
+      {editor?.of === 'goal' && (
+        <GoalEditor goalId={editor.id} onClose={closeEditor} />
+      )}
+    </>
   );
 }
