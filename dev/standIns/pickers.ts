@@ -14,18 +14,23 @@ export type ChooseFile = (accept: string) => Promise<ChosenFile | undefined>;
 export function createPhotoLibrary(files: Files, choose?: ChooseFile) {
   const denied = createCell(false);
   const next = createCell<ChosenFile | undefined>(undefined);
+  let picks = 0;
   const service: PhotoLibrary = {
     async pick() {
       if (denied.get()) {
         return {outcome: 'denied'};
       }
       const chosen = choose ? await choose('image/*') : next.get();
-      return chosen
+      if (!chosen) {
+        return {outcome: 'cancelled'};
+      }
+      // As on a phone, each pick is a new copy under a name of its own.
+      return chosen.bytes.length > 0
         ? {
             outcome: 'picked',
-            uri: files.place('library', chosen.name, chosen.bytes),
+            uri: files.place('library', `${++picks}.jpg`, chosen.bytes),
           }
-        : {outcome: 'cancelled'};
+        : {outcome: 'failed'};
     },
     async clearCopies() {
       [...files.contents.keys()]

@@ -12,10 +12,16 @@ function westernDigit(character: string): string {
   return zero === undefined ? character : String(code - zero);
 }
 
+// Normalising alone would turn 35⁹⁹ into 3599, and 10² into 102.
+const RAISED_CENTS = /(?<=\d)[⁰¹²³⁴-⁹]{2}(?![⁰¹²³⁴-⁹])/g;
+const OTHER_RAISED_DIGITS = /(?<![.,⁰¹²³⁴-⁹])[⁰¹²³⁴-⁹₀-₉]/g;
+
 /** Folds the many ways of writing digits, separators and signs into ASCII. */
 export function foldNumerals(text: string): string {
   return text
     .replace(/[’‘´`]/g, "'")
+    .replace(RAISED_CENTS, '.$&')
+    .replace(OTHER_RAISED_DIGITS, '^$&')
     .normalize('NFKC')
     .replace(/[\u0660-\u17e9]/g, westernDigit)
     .replace(/[。٫]/g, '.')
@@ -29,10 +35,12 @@ const LAKHS = /^[1-9]\d?(,\d\d)+,\d{3}$/;
 const isGrouped = (text: string) => THOUSANDS.test(text) || LAKHS.test(text);
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
-/** Reads folded digits with grouping and a decimal mark in any common style; undefined if unclear. */
-export function readNumeral(
-  text: string,
-): {value: Decimal; places: number} | undefined {
+interface Numeral {
+  value: Decimal;
+  places: number;
+}
+
+function readDigits(text: string): Numeral | undefined {
   if (/^\d+$/.test(text) || isGrouped(text)) {
     return {value: decimal(digitsOf(text)), places: 0};
   }
@@ -49,7 +57,7 @@ export function readNumeral(
     : undefined;
 }
 
-export const MULTIPLIERS: Record<string, number> = {
+const MULTIPLIERS: Record<string, number> = {
   千: 1e3,
   万: 1e4,
   萬: 1e4,
@@ -57,3 +65,23 @@ export const MULTIPLIERS: Record<string, number> = {
   亿: 1e8,
   億: 1e8,
 };
+
+/** For use inside a pattern. */
+export const MULTIPLIER = `[${Object.keys(MULTIPLIERS).join('')}]`;
+
+/** Reads folded digits with grouping and a decimal mark in any common style; undefined if unclear. */
+export function readNumeral(
+  digits: string,
+  multiplier = '',
+): Numeral | undefined {
+  const factor = MULTIPLIERS[multiplier];
+  if (!factor) {
+    return readDigits(digits);
+  }
+  // Where 万 is written a point is never grouping: 1.234万 is 12,340.
+  const count = /^\d+\.\d+$/.test(digits)
+    ? decimal(digits)
+    : readDigits(digits)?.value;
+  const value = count?.times(factor);
+  return value && {value, places: value.decimalPlaces()};
+}

@@ -1,14 +1,15 @@
 import {CURRENCY_CODES} from './currencies';
 import {decimal, money, type Decimal, type Money} from './money';
-import {foldNumerals, MULTIPLIERS, readNumeral} from './numerals';
+import {foldNumerals, MULTIPLIER, readNumeral} from './numerals';
 
 export type ParseProblem = 'blank' | 'unclear' | 'tooPrecise';
 type Refusal = {problem: ParseProblem};
 
 const LONGEST_TEXT = 64;
-const MARK = `(?:(?:us|hk|nt|nz|cn|jp|au|ca|sg|[sac])?[$¥€£₩₹]|${CURRENCY_CODES.join('|')}|rmb|yuan|yen|euros?|rs\\.?|fr\\.?|人民币|块钱|[元块塊円圓원])`;
+/** The marks of the app's currencies, for use inside a pattern. */
+export const CURRENCY_MARK = `(?:(?:us|hk|nt|nz|cn|jp|au|ca|sg|[sac])?[$¥€£₩₹]|${CURRENCY_CODES.join('|')}|rmb|yuan|yen|euros?|rs\\.?|fr\\.?|人民币|块钱|[元块塊円圓원])`;
 const AMOUNT = new RegExp(
-  `^([-+]?) ?${MARK}? ?([-+]?) ?([\\d.,][\\d.,' ]*?)(?:[.,]-)? ?([${Object.keys(MULTIPLIERS).join('')}]?) ?${MARK}?$`,
+  `^([-+]?) ?${CURRENCY_MARK}? ?([-+]?) ?([\\d.,][\\d.,' ]*?)(?:[.,]--?)? ?(${MULTIPLIER}?) ?${CURRENCY_MARK}?$`,
   'i',
 );
 
@@ -25,15 +26,12 @@ export function parseAmount(
   const match = typed.length <= LONGEST_TEXT ? AMOUNT.exec(typed) : null;
   const [, outerSign = '', innerSign = '', digits = '', unit = ''] =
     match ?? [];
-  const numeral = readNumeral(digits);
+  const numeral = readNumeral(digits, unit);
   if (!numeral || (outerSign && innerSign)) {
     return {problem: 'unclear'};
   }
-  // Where 万 is written a point is never grouping: 1.234万 is 12,340.
-  const count =
-    unit && /^\d+\.\d+$/.test(digits) ? decimal(digits) : numeral.value;
-  const value = count.times(MULTIPLIERS[unit] ?? 1);
-  if ((unit ? value.decimalPlaces() : numeral.places) > 2) {
+  const {value, places} = numeral;
+  if (places > 2) {
     return {problem: 'tooPrecise'};
   }
   return {

@@ -1,0 +1,2 @@
+export {parseAmount} from './parseAmount';
+export {findPrices} from './photo/findPrices';

@@ -1,0 +1,147 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, type TextInput} from 'react-native';
+import {Button, Notice, Screen, TextField} from '../components/base';
+import {CategoryField} from '../components/itemForm/CategoryField';
+import {CoolingNotice} from '../components/itemForm/CoolingNotice';
+import {DesireField} from '../components/itemForm/DesireField';
+import {LockedPriceCard, PriceCard} from '../components/itemForm/PriceCard';
+import {SourceField} from '../components/itemForm/SourceField';
+import {PhotoField} from '../components/photo/PhotoField';
+import {PickProblemNotice} from '../components/photo/PickProblemNotice';
+import {ScanCard} from '../components/photo/ScanCard';
+import {useFormat} from '../hooks/useFormat';
+import type {ItemForm} from '../hooks/useItemForm';
+import type {PickProblem} from '../hooks/usePhotoPicker';
+import type {PriceScan} from '../hooks/usePriceScan';
+import type {CoolingPreview, CostPreview} from '../rules/itemPreview';
+import type {Money} from '../rules/money';
+import type {Category} from '../rules/records';
+
+// With larger text, a notice pinned above the keyboard would leave no room for the fields.
+const LARGEST_PINNED_TEXT = 1.3;
+
+interface ItemFormScreenProps {
+  editing: boolean;
+  form: ItemForm;
+  categories: readonly Category[];
+  cost?: CostPreview;
+  cooling?: CoolingPreview;
+  photoUri?: string;
+  photoProblem?: PickProblem;
+  priceScan: PriceScan;
+  onPickPhoto(): void;
+  onNewCategory(): void;
+  onOpenSettings(): void;
+  onClose(): void;
+}
+
+export function ItemFormScreen({
+  editing,
+  form,
+  categories,
+  cost,
+  cooling,
+  photoUri,
+  photoProblem,
+  priceScan,
+  onPickPhoto,
+  onNewCategory,
+  onOpenSettings,
+  onClose,
+}: ItemFormScreenProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const pinned = useWindowDimensions().fontScale <= LARGEST_PINNED_TEXT;
+  const nameInput = useRef<TextInput>(null);
+  const {values, decided, change} = form;
+  const {desire, source} = decided ?? values;
+  const name = form.field('name');
+  const coolingNotice = cooling && <CoolingNotice {...cooling} />;
+
+  function fillPrice(price: Money, keptUri = values.pickedUri) {
+    change({price: format.typed(price), pickedUri: keptUri});
+    priceScan.close();
+  }
+
+  return (
+    <Screen
+      title={t(editing ? 'itemForm.editTitle' : 'common.addItem')}
+      onClose={onClose}
+      actions={
+        <Button variant="band" label={t('common.save')} onPress={form.submit} />
+      }
+      footer={pinned && coolingNotice}>
+      {decided ? (
+        <>
+          <LockedPriceCard price={decided.price} />
+          <Notice
+            icon="lock-closed-outline"
+            tint="grey"
+            message={t('itemForm.locked')}
+          />
+        </>
+      ) : (
+        <>
+          <PriceCard
+            field={form.field('price')}
+            autoFocus={!editing}
+            cost={cost}
+            onNext={() => nameInput.current?.focus()}
+            onReadPhoto={priceScan.start}
+          />
+          {priceScan.problem && (
+            <PickProblemNotice
+              problem={priceScan.problem}
+              deniedMessage={t('photo.priceDenied')}
+              onOpenSettings={onOpenSettings}
+            />
+          )}
+          {priceScan.scan && (
+            <ScanCard
+              key={priceScan.scan.uri}
+              scan={priceScan.scan}
+              itemHasPhoto={!!photoUri}
+              onChoose={fillPrice}
+              onAnother={priceScan.start}
+              onClose={priceScan.close}
+            />
+          )}
+        </>
+      )}
+      <TextField
+        {...name}
+        ref={input => {
+          nameInput.current = input;
+          name.ref(input);
+        }}
+        label={t('itemForm.name')}
+        placeholder={t('itemForm.namePlaceholder')}
+        enterKeyHint="done"
+      />
+      <CategoryField
+        categories={categories}
+        value={values.categoryId}
+        onChange={change}
+        onNew={onNewCategory}
+      />
+      <DesireField value={desire} locked={!!decided} onChange={change} />
+      <SourceField value={source} locked={!!decided} onChange={change} />
+      <TextField
+        {...form.field('note')}
+        optional
+        multiline
+        label={t('itemForm.note')}
+        placeholder={t('itemForm.notePlaceholder')}
+      />
+      <PhotoField
+        uri={photoUri}
+        problem={photoProblem}
+        onPick={onPickPhoto}
+        onChange={change}
+        onOpenSettings={onOpenSettings}
+      />
+      {!pinned && coolingNotice}
+    </Screen>
+  );
+}
