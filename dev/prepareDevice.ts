@@ -2,6 +2,8 @@ import {pickLanguage} from '../src/i18n';
 import {PRODUCTS, type ProductKey} from '../src/rules/products';
 import {LINK_PREFIX} from '../src/services/links';
 import {replaceStoredData} from '../src/store/persist/engine';
+import {FORMAT_VERSION} from '../src/store/persist/format';
+import {MANIFEST_KEY, pageKey} from '../src/store/persist/rows';
 import {freshData, type UserData} from '../src/store/userData';
 import {sampleNamed} from './samples';
 import type {Device} from './standIns';
@@ -17,10 +19,26 @@ export type Preparation = Partial<
     | 'offline'
     | 'photos'
     | 'notifications'
+    | 'storage'
     | 'open',
     string
   >
 > & {data?: Partial<UserData>};
+
+/** `unreadable` and `full` last until they are switched off; `damaged` and `newer` change the rows. */
+async function causeStorageFault(storage: Device['storage'], fault?: string) {
+  if (fault === 'damaged') {
+    await storage.setMany({[pageKey('profile', 0)]: '[{"currency":"CN'});
+  }
+  if (fault === 'newer') {
+    await storage.setMany({
+      [MANIFEST_KEY]: JSON.stringify({version: FORMAT_VERSION + 1}),
+    });
+  }
+  if (fault === 'unreadable' || fault === 'full') {
+    storage[fault].set(true);
+  }
+}
 
 export async function prepareDevice(
   device: Device,
@@ -33,6 +51,7 @@ export async function prepareDevice(
     offline,
     photos,
     notifications,
+    storage: storageFault,
     open,
   }: Preparation,
 ) {
@@ -68,6 +87,7 @@ export async function prepareDevice(
       })),
     });
   }
+  await causeStorageFault(storage, storageFault);
   if (open) {
     device.links.open(LINK_PREFIX + open);
   }

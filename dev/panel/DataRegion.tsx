@@ -1,5 +1,5 @@
 import type {Device} from '../standIns';
-import {Region} from './Region';
+import {Region, Tick} from './Region';
 
 const SAMPLES = {
   'Three months': 'demo',
@@ -9,6 +9,7 @@ const SAMPLES = {
 
 export function DataRegion({device}: {device: Device}) {
   async function reinstall() {
+    device.storage.full.set(false);
     await device.storage.removeMany(await device.storage.getAllKeys());
     await device.reminders.cancelAll();
     device.reminders.timesAsked.set(0);
@@ -25,6 +26,10 @@ export function DataRegion({device}: {device: Device}) {
           </button>
         ))}
         <button onClick={reinstall}>Fresh install</button>
+        <button onClick={() => location.assign('?sample=demo&storage=damaged')}>
+          Damaged data
+        </button>
+        <Tick label="Storage is full" cell={device.storage.full} />
       </div>
     </Region>
   );

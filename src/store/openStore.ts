@@ -2,36 +2,66 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {persistReducer, persistStore, type Persistor} from 'redux-persist';
 import type {Services} from '../services';
 import {listeners} from './listeners';
+import {oneAtATime} from './listeners/oneAtATime';
 import {openApp} from './listeners/time';
-import {createEngine} from './persist/engine';
+import {loadStoredData} from './persist/engine';
+import {keepSaved} from './persist/keepSaved';
+import {STORED_KINDS} from './persist/shelves';
 import {rootReducer} from './rootReducer';
+import {saveEnded} from './slices/session';
 import {catchUp} from './thunks/time';
 import type {AppDispatch, RootState, StoreTools} from './types';
-import {freshData, type StoredData} from './userData';
+import type {StoredData} from './userData';
 
-/** Loads the stored data first, so that no store exists to overwrite it if the load fails. */
-export async function openStore(services: Services) {
-  const engine = createEngine(services.storage);
-  const stored = await engine.load();
-  const persistConfig = {
+/** redux-persist hands over the state itself, so that the engine can see what changed. */
+function persistConfig(
+  stored: StoredData,
+  onChange: (data: StoredData) => void,
+) {
+  return {
     key: 'afterwant',
-    whitelist: Object.keys(freshData),
+    whitelist: STORED_KINDS,
     serialize: false,
     deserialize: false,
     timeout: 0,
     storage: {
       getItem: async () => stored,
-      setItem: (
-        _: string,
-        {_persist, ...data}: StoredData & {_persist: unknown},
-      ) => engine.save(data),
+      setItem: async (_: string, data: StoredData) => onChange({...data}),
       removeItem: async () => {},
     },
   };
-  const tools: StoreTools = {services, saveNow: () => persistor.flush()};
+}
+
+/** Loads the stored data first, so that no store exists to overwrite it if the load fails. */
+export async function openStore(services: Services) {
+  const {stored, save} = await loadStoredData(services.storage);
+  let latest = stored;
+  const saveLatest = oneAtATime(async () => {
+    let failed = true;
+    try {
+      await save(latest);
+      failed = false;
+    } finally {
+      if (failed !== getState().session.saveFailed) {
+        dispatch(saveEnded({failed}));
+      }
+    }
+  });
+  const config = persistConfig(stored, data => {
+    latest = data;
+    saveLatest().catch(() => {});
+  });
+  const tools: StoreTools = {
+    services,
+    saveNow() {
+      persistor.flush();
+      return saveLatest();
+    },
+  };
+
   const listening = createListenerMiddleware();
   const store = configureStore({
-    reducer: persistReducer<RootState>(persistConfig, rootReducer),
+    reducer: persistReducer<RootState>(config, rootReducer),
     devTools: false,
     // The development checks walk all of the state on every action.
     middleware: defaults =>
@@ -41,15 +71,16 @@ export async function openStore(services: Services) {
         serializableCheck: false,
       }).prepend(listening.middleware),
   });
+  const {dispatch, getState} = store;
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>
       resolve(started),
     );
   });
-  const {dispatch, getState} = store;
+
   dispatch(catchUp());
   const listen = listening.startListening.withTypes<RootState, AppDispatch>();
-  const subscriptions = listeners.flatMap(
+  const subscriptions = [keepSaved, ...listeners].flatMap(
     start => start({...tools, listen, dispatch, getState}) ?? [],
   );
   dispatch(openApp());

@@ -1,57 +1,134 @@
-import type {Item} from '../../rules/records';
 import type {KeyValueStorage} from '../../services/storage';
-import {groupByMonth, monthsOf} from '../itemsByMonth';
 import {freshData, type StoredData} from '../userData';
+import {paginate, sameRecords, type Page} from './pages';
+import {
+  LoadFailure,
+  MANIFEST_KEY,
+  manifestRow,
+  pageKey,
+  parsePages,
+  readRows,
+  type Rows,
+} from './rows';
+import {assertValid, fromShelves, toShelves} from './shelves';
 
-function toRows({items, ...rest}: StoredData): Record<string, unknown> {
-  return {
-    ...rest,
-    ...Object.fromEntries(
-      monthsOf(items).map(([month, list]) => [`items/${month}`, list]),
-    ),
-  };
+/** What the storage holds, by shelf. */
+type Layout = Map<string, {records: readonly object[]; pages: Page[]}>;
+
+function understand(rows: Rows) {
+  const stored = parsePages(rows);
+  const data = fromShelves(
+    new Map(stored.map(([shelf, pages]) => [shelf, pages.flat()])),
+  );
+  const shelves = toShelves(data);
+  const layout: Layout = new Map();
+  for (const [shelf, pages] of stored) {
+    const [records, loaded] = [pages.flat(), shelves.get(shelf)];
+    // Sharing the state's own array lets a save skip the shelf at a glance.
+    layout.set(shelf, {
+      records: loaded && sameRecords(records, loaded) ? loaded : records,
+      pages,
+    });
+  }
+  return {data, layout};
 }
 
-/** Keeps the data in small rows and writes only those that changed. */
-export function createEngine(storage: KeyValueStorage) {
-  let written: Record<string, unknown> = {};
-  return {
-    async load(): Promise<StoredData> {
-      const rows = await storage.getMany(await storage.getAllKeys());
-      const parsed = Object.entries(rows).map(
-        ([key, text]) => [key, JSON.parse(text ?? '')] as [string, unknown],
-      );
-      const isItems = ([key]: [string, unknown]) => key.startsWith('items/');
-      const data = {
-        ...freshData,
-        ...Object.fromEntries(parsed.filter(row => !isItems(row))),
-        items: groupByMonth(
-          parsed.filter(isItems).flatMap(([, list]) => list as Item[]),
-        ),
-      };
-      written = parsed.length > 0 ? toRows(data) : {};
-      return data;
-    },
-    async save(data: StoredData) {
-      const rows = toRows(data);
-      const changed = Object.keys({...written, ...rows}).filter(
-        key => rows[key] !== written[key],
-      );
-      await storage.setMany(
-        Object.fromEntries(
-          changed.map(key => [key, JSON.stringify(rows[key] ?? [])]),
-        ),
-      );
-      written = rows;
-    },
-  };
+function planWrite(data: StoredData, before: Layout) {
+  const layout: Layout = new Map();
+  const rows: Record<string, string> = {};
+  let countsChanged = false;
+  toShelves(data).forEach((records, shelf) => {
+    const old = before.get(shelf);
+    if (old && sameRecords(records, old.records)) {
+      layout.set(shelf, old);
+      return;
+    }
+    const pages = paginate(records, old?.pages ?? []);
+    pages.forEach((page, index) => {
+      const oldPage = old?.pages[index];
+      if (!sameRecords(page, oldPage)) {
+        // A record that would not load is never written: it would lock the user out of all the rest.
+        assertValid(
+          shelf,
+          page.filter(record => !oldPage?.includes(record)),
+        );
+        rows[pageKey(shelf, index)] = JSON.stringify(page);
+      }
+    });
+    layout.set(shelf, {records, pages});
+    countsChanged ||= pages.length !== old?.pages.length;
+  });
+  if (countsChanged || layout.size !== before.size) {
+    rows[MANIFEST_KEY] = manifestRow(
+      Object.fromEntries(
+        [...layout].map(([shelf, {pages}]) => [shelf, pages.length]),
+      ),
+    );
+  }
+  return {layout, rows};
 }
 
-/** Puts `data` in place of whatever the storage holds. */
+function droppedKeys(before: Layout, after: Layout) {
+  const keys: string[] = [];
+  before.forEach(({pages}, shelf) => {
+    const kept = after.get(shelf)?.pages.length ?? 0;
+    for (let index = kept; index < pages.length; index++) {
+      keys.push(pageKey(shelf, index));
+    }
+  });
+  return keys;
+}
+
+async function commit(
+  storage: KeyValueStorage,
+  rows: Record<string, string>,
+  dropped: string[],
+) {
+  // A batch cannot remove rows, so it blanks them. Removing them afterwards is only tidying.
+  const batch = {...Object.fromEntries(dropped.map(key => [key, ''])), ...rows};
+  if (Object.keys(batch).length > 0) {
+    await storage.setMany(batch);
+  }
+  if (dropped.length > 0) {
+    await storage.removeMany(dropped).catch(() => {});
+  }
+}
+
+/**
+ * Reads the stored data, or rejects with a LoadFailure. Only a load that worked gives a way to save.
+ * `save` writes the rows that changed in one batch, and calls to it must not overlap.
+ */
+export async function loadStoredData(storage: KeyValueStorage) {
+  const found = await readRows(storage);
+  let stored = freshData;
+  let written: Layout = new Map();
+  try {
+    if (Object.keys(found).length > 0) {
+      ({data: stored, layout: written} = understand(found));
+    }
+  } catch (error) {
+    throw error instanceof LoadFailure
+      ? error
+      : new LoadFailure('damaged', error);
+  }
+  async function save(data: StoredData) {
+    const {layout, rows} = planWrite(data, written);
+    await commit(storage, rows, droppedKeys(written, layout));
+    written = layout;
+  }
+  return {stored, save};
+}
+
+/** Puts `data` in place of whatever the storage holds, all or nothing. */
 export async function replaceStoredData(
   storage: KeyValueStorage,
   data: StoredData,
 ) {
-  await storage.removeMany(await storage.getAllKeys());
-  await createEngine(storage).save(data);
+  const {rows} = planWrite(data, new Map());
+  const keys = await storage.getAllKeys();
+  await commit(
+    storage,
+    rows,
+    keys.filter(key => !(key in rows)),
+  );
 }
