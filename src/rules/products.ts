@@ -1,3 +1,5 @@
+import type {Timestamp} from './calendar';
+import type {Money} from './money';
 import type {Entitlement} from './records';
 
 /** The seven products, under the ids that both stores use. A pack's key is its scenario. */
@@ -12,3 +14,37 @@ export const PRODUCTS = {
 } as const satisfies Record<string, {id: string; kind: Entitlement['kind']}>;
 
 export type ProductKey = keyof typeof PRODUCTS;
+
+export const PLANS = ['yearly', 'monthly', 'lifetime'] as const;
+export const PACKS = ['bonus', 'cart', 'move', 'car'] as const;
+export const PRODUCT_KEYS: readonly ProductKey[] = [...PLANS, ...PACKS];
+
+export type Plan = (typeof PLANS)[number];
+export type Pack = (typeof PACKS)[number];
+
+export const isPack = (name: string | undefined): name is Pack =>
+  PACKS.some(pack => pack === name);
+
+export const isSubscription = ({kind}: Pick<Entitlement, 'kind'>) =>
+  kind === 'sub_month' || kind === 'sub_year';
+
+export const SUBSCRIPTION_IDS: string[] = Object.values(PRODUCTS)
+  .filter(isSubscription)
+  .map(({id}) => id);
+
+/** A product as the store sells it, in the store account's currency. */
+export interface StoreProduct {
+  id: string;
+  /** The store's own wording of the price, shown as it is. */
+  displayPrice: string;
+  price?: Money;
+}
+
+/** One record for each of these products. An id that is not ours grants nothing. */
+export const entitlementsFor = (
+  productIds: readonly string[],
+  verifiedAt: Timestamp,
+): Entitlement[] =>
+  Object.values(PRODUCTS)
+    .filter(({id}) => productIds.includes(id))
+    .map(({id, kind}) => ({productId: id, kind, active: true, verifiedAt}));
