@@ -48,7 +48,7 @@ interface ChoicesProps<Value> {
   label: string;
   options: readonly {value: Value; label: string; icon?: IconName}[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Stretches the chips across the row, like a segmented control. */
   grow?: boolean;
   disabled?: boolean;

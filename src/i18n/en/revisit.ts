@@ -1,1 +1,51 @@
-export const revisit = {};
+export const revisit = {
+  yesterday: 'Yesterday',
+  quote: '“{{note}}”',
+  added: {
+    social: '{{day}}, from social media',
+    friend: '{{day}}, from a friend',
+    ad: '{{day}}, from an ad',
+    livestream: '{{day}}, from a livestream',
+    store: '{{day}}, in a store',
+    other: 'Added: {{day}}',
+  },
+  cooledFor: 'cooled for {{hours}} h',
+  boughtOn: 'bought {{date}}',
+  work: 'Work',
+  overBudget: 'Over budget',
+  invested: 'In {{years}} years',
+  sameAs: 'Same as',
+  record:
+    'You regretted <b>{{regretted}} of {{answered}}</b> things you bought{{after}}.',
+  cleanRecord:
+    'You regretted <b>none of the {{answered}}</b> things you bought{{after}}.',
+  after: {
+    social: ' after seeing them on social media',
+    friend: ' after hearing of them from a friend',
+    ad: ' after seeing an ad',
+    livestream: ' after a livestream',
+    store: ' after seeing them in a store',
+    other: ' for other reasons',
+    any: ' and looked back on',
+  },
+  details: 'See all it would cost',
+  extend: 'Extend 24 h',
+  extended: 'Cooling until {{until}}.',
+  answers: {yes: 'Yes', no: 'No', neutral: 'Neutral'},
+  meanings: {
+    yes: 'I would not buy it again.',
+    no: 'I am glad I have it.',
+    neutral: 'It is fine, no more than that.',
+  },
+  yourAnswer: 'Your answer',
+  why: 'Your answers show in the monthly report, and when a similar wish comes up.',
+  goodNews: 'Good news. That was money well spent.',
+  noted: 'Noted. It will help with the next one.',
+  gone: {
+    deleted: 'This item has been deleted.',
+    bought: 'You have already bought this.',
+    blocked: 'You have already given this up.',
+    undecided: 'This is still on your wish list.',
+    nothingToAnswer: 'There is nothing to answer here.',
+  },
+};

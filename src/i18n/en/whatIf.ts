@@ -1,1 +1,25 @@
-export const whatIf = {};
+export const whatIf = {
+  open: 'What if…',
+  close: 'Close what-if',
+  nothingSaved: 'Nothing is saved',
+  questions: {
+    price: 'Price',
+    day: 'Day',
+    instalments: 'Instalments',
+    uses: 'Per use',
+  },
+  price: 'Another price',
+  keepPrice: 'Keep this price',
+  earlier: 'Buy a day earlier',
+  later: 'Buy a day later',
+  dragHint: 'or drag the ring on the curve',
+  instalment: 'Each month',
+  months: 'Months',
+  total: {
+    more: '<b>{{total}}</b> in all, <b>{{extra}} more</b> than the cash price.',
+    same: '<b>{{total}}</b> in all, the same as the cash price.',
+    less: '<b>{{total}}</b> in all, {{extra}} less than the cash price.',
+  },
+  uses: 'Times you would use it',
+  perUse: 'Each use costs <b>{{amount}}</b>.',
+};

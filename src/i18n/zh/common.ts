@@ -25,7 +25,7 @@ export const common: typeof en.common = {
   belowZero: '负数',
   working: '怎么算的',
   cannotEstimate: '无法估算',
-  lessThanOne: '不足一份',
+  lessThanOne: '不到 1',
   hours: '{{hours}} 小时',
   days_one: '{{days}} 天',
   days_other: '{{days}} 天',

@@ -1,3 +1,51 @@
 import type * as en from '../en';
 
-export const revisit: typeof en.revisit = {};
+export const revisit: typeof en.revisit = {
+  yesterday: '昨天',
+  quote: '“{{note}}”',
+  added: {
+    social: '{{day}}，被社交媒体种草',
+    friend: '{{day}}，被朋友种草',
+    ad: '{{day}}，被广告种草',
+    livestream: '{{day}}，在直播间种草',
+    store: '{{day}}，逛店时看中',
+    other: '{{day}}添加',
+  },
+  cooledFor: '已冷静 {{hours}} 小时',
+  boughtOn: '{{date}}购买',
+  work: '工时',
+  overBudget: '超支',
+  invested: '理财 {{years}} 年',
+  sameAs: '相当于',
+  record: '{{after}}的 {{answered}} 件里，有 <b>{{regretted}} 件</b>让你后悔。',
+  cleanRecord: '{{after}}的 {{answered}} 件，你<b>一件都没后悔</b>。',
+  after: {
+    social: '被社交媒体种草后买下',
+    friend: '被朋友种草后买下',
+    ad: '看了广告后买下',
+    livestream: '看了直播后买下',
+    store: '逛店看中后买下',
+    other: '因其他原因买下',
+    any: '已回访',
+  },
+  details: '查看全部代价',
+  extend: '再等 24 小时',
+  extended: '冷静期延长到{{until}}。',
+  answers: {yes: '后悔', no: '不后悔', neutral: '一般'},
+  meanings: {
+    yes: '再来一次不会买。',
+    no: '很庆幸买了它。',
+    neutral: '还行，没什么感觉。',
+  },
+  yourAnswer: '你的回答',
+  why: '你的回答会出现在月报里，下次心动时也能用来参考。',
+  goodNews: '真好，这笔钱花得值。',
+  noted: '记下了，下次做决定时用得上。',
+  gone: {
+    deleted: '这条心愿已被删除。',
+    bought: '你已经买下它了。',
+    blocked: '你已经放弃它了。',
+    undecided: '它还在你的心愿单里。',
+    nothingToAnswer: '这里没有需要回答的问题。',
+  },
+};

@@ -42,8 +42,11 @@ export interface Simulation {
   curve?: Curve;
 }
 
-function workCost(total: Decimal, profile: Profile): WorkCost | undefined {
-  const wage = wageOf(profile);
+export function workCost(
+  total: Decimal,
+  profile: Profile,
+  wage = wageOf(profile),
+): WorkCost | undefined {
   if (!wage) {
     return undefined;
   }

@@ -1,0 +1,160 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {plusDays} from '../../rules/calendar';
+import type {Curve} from '../../rules/cost/curve';
+import {Button, Notice, Row, Stack, Text, ValueRow} from '../base';
+import {BalanceChart, LineKey} from './BalanceChart';
+import {CostCard, CostPrompt} from './CostCard';
+import {CurveMarks} from './CurveMarks';
+import {DayStepper} from './DayStepper';
+
+const LINES = {
+  ifBought: {color: 'accent', filled: true},
+  ifNot: {color: 'chartNeutral', dash: '4 4', thin: true},
+} as const;
+const GRAB_DAYS = 2;
+
+interface CurveCardProps {
+  curve: Curve | undefined;
+  onMovePurchase(day: number): void;
+  onUpdateBalance(): void;
+  onProfile(): void;
+}
+
+export function CurveCard({
+  curve,
+  onMovePurchase,
+  onUpdateBalance,
+  onProfile,
+}: CurveCardProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [readDay, setReadDay] = useState(0);
+  const holdingMarker = useRef(false);
+  const heading = {
+    icon: 'pulse-outline',
+    tint: 'indigo',
+    title: t('cost.curve.title'),
+  } as const;
+  const point = curve?.points[readDay];
+  if (!curve || !point) {
+    return (
+      <CostPrompt
+        {...heading}
+        message={t('cost.curve.prompt')}
+        input={{label: t('common.setUpProfile'), onPress: onProfile}}
+      />
+    );
+  }
+
+  const {
+    flow,
+    start,
+    points,
+    paydays,
+    paymentDays: [purchaseDay = 0],
+    daysBelowZero,
+    stale,
+  } = curve;
+  const readDate = format.day(plusDays(start, readDay), start);
+  const lowest = t('cost.curve.lowest', {amount: format.money(curve.lowest)});
+
+  function drag(day: number, first: boolean) {
+    if (first) {
+      holdingMarker.current = Math.abs(day - purchaseDay) <= GRAB_DAYS;
+    } else if (holdingMarker.current && day !== readDay) {
+      onMovePurchase(day);
+    }
+    setReadDay(day);
+  }
+
+  const working = () => [
+    {
+      label: t('cost.curve.working', {date: readDate}),
+      sum: `${format.money(flow.balance)} − ${format.money(point.ifNot.minus(point.ifBought))} − ${format.money(flow.monthlyOut)} × ${readDay} ÷ 30 + ${format.money(flow.monthlyIncome)} × ${paydays.filter(day => day <= readDay).length} = ${format.money(point.ifBought)}`,
+    },
+  ];
+
+  return (
+    <CostCard
+      {...heading}
+      note={
+        flow.balanceOn === start
+          ? t('cost.curve.fromToday')
+          : t('cost.curve.from', {date: format.day(flow.balanceOn, start)})
+      }
+      working={working}
+      input={{label: t('cost.curve.input'), onPress: onProfile}}>
+      {stale && (
+        <Notice
+          icon="wallet-outline"
+          tint="amber"
+          message={t('cost.curve.stale')}
+          onPress={onUpdateBalance}
+        />
+      )}
+      <BalanceChart
+        start={start}
+        label={
+          stale
+            ? t('cost.curve.stale')
+            : t('cost.curve.summary', {
+                lowest,
+                days: format.days(daysBelowZero.length),
+              })
+        }
+        lines={(['ifNot', 'ifBought'] as const).map(line => ({
+          ...LINES[line],
+          values: points.map(each => each[line]),
+        }))}
+        redDays={daysBelowZero}
+        marks={scale => (
+          <CurveMarks curve={curve} readDay={readDay} scale={scale} />
+        )}
+        onDrag={drag}
+      />
+      <DayStepper
+        day={readDay}
+        onChange={setReadDay}
+        earlierLabel={t('cost.curve.previousDay')}
+        laterLabel={t('cost.curve.nextDay')}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="secondary"
+          align="center">
+          {readDate}
+        </Text>
+        {(['ifBought', 'ifNot'] as const).map(line => (
+          <Row key={line}>
+            <LineKey {...LINES[line]} />
+            <Stack fill>
+              <ValueRow
+                variant="small"
+                label={t(`cost.curve.${line}`)}
+                value={format.money(point[line])}
+                color={!stale && point[line].lt(0) ? 'over' : 'text'}
+              />
+            </Stack>
+          </Row>
+        ))}
+      </DayStepper>
+      {!stale && (
+        <Row spread wrap>
+          <Text
+            variant="small"
+            weight="medium"
+            color={daysBelowZero.length > 0 ? 'over' : 'secondary'}>
+            {lowest}
+          </Text>
+          <Button
+            variant="link"
+            label={t('cost.curve.update')}
+            onPress={onUpdateBalance}
+          />
+        </Row>
+      )}
+    </CostCard>
+  );
+}

@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import {Circle, G, Line, Text as SvgText} from 'react-native-svg';
+import {CURVE_DAYS, type Curve} from '../../rules/cost/curve';
+import {useTheme} from '../../styles';
+import {chartText} from './BalanceChart';
+import type {ChartScale} from './chartScale';
+
+/** The paydays, red days, payments and the day being read, on top of the curve. */
+export function CurveMarks({
+  curve,
+  readDay,
+  scale: {x, y, plot},
+}: {
+  curve: Curve;
+  readDay: number;
+  scale: ChartScale;
+}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const at = (day: number) => ({
+    cx: x(day),
+    cy: y(curve.points[day]?.ifBought.toNumber() ?? 0),
+  });
+  return (
+    <G>
+      {readDay > 0 && (
+        <Line
+          x1={x(readDay)}
+          x2={x(readDay)}
+          y1={plot.top}
+          y2={plot.bottom}
+          stroke={colors.secondary}
+        />
+      )}
+      {curve.daysBelowZero.map(day => (
+        <Circle key={day} {...at(day)} r={3} fill={colors.chartOver} />
+      ))}
+      {curve.paydays.map(day => {
+        const side = day > CURVE_DAYS * 0.75 ? -1 : 1;
+        return (
+          <G key={day}>
+            <Circle
+              {...at(day)}
+              r={4.5}
+              fill={colors.chartGood}
+              stroke={colors.card}
+              strokeWidth={1.5}
+            />
+            <SvgText
+              {...chartText}
+              x={x(day) + side * 9}
+              y={Math.min(at(day).cy + 22, plot.bottom - 18)}
+              textAnchor={side > 0 ? 'start' : 'end'}
+              fill={colors.good}>
+              {t('cost.curve.payday')}
+            </SvgText>
+          </G>
+        );
+      })}
+      {curve.paymentDays.map((day, index) => (
+        <G key={day}>
+          {index === 0 && (
+            <Circle {...at(day)} r={10} fill={colors.accent} opacity={0.2} />
+          )}
+          <Circle
+            {...at(day)}
+            r={index === 0 ? 5.5 : 4}
+            fill={colors.card}
+            stroke={colors.accent}
+            strokeWidth={2.5}
+          />
+        </G>
+      ))}
+    </G>
+  );
+}

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
+import type {Simulation} from '../../rules/cost/simulation';
+import {layout, radius, themedStyles} from '../../styles';
+import {Icon, Row, Text} from '../base';
+import {CostCard, CostPrompt} from './CostCard';
+import {substituteIcon} from './substituteIcon';
+
+export function SubstitutesCard({
+  cost: {substitutes, total},
+  onEdit,
+}: {
+  cost: Simulation;
+  onEdit(): void;
+}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const card = {
+    icon: 'swap-horizontal-outline',
+    tint: 'amber',
+    title: t('cost.substitutes.title'),
+    input: {label: t('cost.substitutes.input'), onPress: onEdit},
+  } as const;
+  if (substitutes.length === 0) {
+    return <CostPrompt {...card} message={t('cost.substitutes.prompt')} />;
+  }
+  const working = () =>
+    substitutes.map(({substitute, count}) => ({
+      label: t('cost.substitutes.working'),
+      sum: `${format.money(total)} ÷ ${format.money(substitute.unitPrice)} = ${format.number(count)} ${format.substitute(substitute, count)}`,
+    }));
+  return (
+    <CostCard {...card} working={working}>
+      <Row wrap align="stretch">
+        {substitutes.map(({substitute, count}) => (
+          <View key={substitute.id} accessible style={styles.tile}>
+            <Row gap="xs">
+              {count > 0 && (
+                <Icon
+                  name={substituteIcon(substitute)}
+                  size={18}
+                  color="amber"
+                />
+              )}
+              <Text
+                variant={count > 0 ? 'title' : 'small'}
+                style={layout.shrink}>
+                {count > 0 ? format.number(count) : t('common.lessThanOne')}
+              </Text>
+            </Row>
+            <Text variant="caption" color="secondary" align="center">
+              {format.substitute(substitute, Math.max(1, count))}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </CostCard>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: 10,
+    paddingHorizontal: 2,
+    borderRadius: radius.field,
+    backgroundColor: colors.page,
+  },
+}));
