@@ -49,6 +49,19 @@ export function defaultSubstitutes(currency: Currency): Substitute[] {
   }));
 }
 
+/** The defaults that were deleted or renamed. */
+export function missingSubstitutes(
+  substitutes: readonly Substitute[],
+  currency: Currency,
+): Substitute[] {
+  const presetOf = (substitute: Substitute) =>
+    'preset' in substitute && substitute.preset;
+  const present = substitutes.map(presetOf);
+  return defaultSubstitutes(currency).filter(
+    substitute => !present.includes(presetOf(substitute)),
+  );
+}
+
 /** After a change of currency, prices the user never touched take the new currency's defaults. */
 export function reseedSubstitutes(
   substitutes: readonly Substitute[],

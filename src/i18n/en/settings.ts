@@ -45,6 +45,7 @@ export const settings = {
       'This removes your wishes, photos, profile, budgets, goals, saved scenarios and reminders from this device, and cannot be undone. Your purchases of Pro and scenario packs are kept.',
     confirm: 'Delete everything',
     done: 'All data was deleted.',
-    failed: 'Not everything could be deleted.',
+    failed:
+      'Nothing was deleted, because the phone’s storage could not be written. Try again.',
   },
 };

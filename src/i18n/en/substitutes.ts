@@ -1,1 +1,17 @@
-export const substitutes = {};
+export const substitutes = {
+  title: 'Substitutes',
+  intro: 'Each wish shows how many of these the same money would buy.',
+  buys: '{{amount}} buys {{number}}',
+  buysNone: '{{amount}} buys less than one',
+  add: 'Add substitute',
+  new: 'New substitute',
+  edit: 'Edit substitute',
+  name: 'Name',
+  namePlaceholder: 'Cinema tickets, books…',
+  unitPrice: 'Unit price',
+  deleteMessage: 'Prices will no longer be compared with it.',
+  addBack: 'Add back a default',
+  emptyTitle: 'Nothing to compare with',
+  emptyMessage: 'Add something you enjoy often, with what one costs.',
+  presets: {coffee: 'Coffee', hotpot: 'Hotpot', trip: 'Short trip'},
+};

@@ -37,6 +37,6 @@ export const settings: typeof en.settings = {
       '本机上的心愿、照片、个人资料、预算、目标、已保存的场景和提醒都会被删除，且无法撤销。已购买的 Pro 和场景包会保留。',
     confirm: '全部删除',
     done: '已删除全部数据。',
-    failed: '部分数据未能删除。',
+    failed: '无法写入手机存储，数据没有被删除，请重试。',
   },
 };
