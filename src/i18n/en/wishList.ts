@@ -1,1 +1,42 @@
-export const wishList = {};
+export const wishList = {
+  blockedThisMonth: 'Blocked this month',
+  allTime: 'All time {{amount}}',
+  noneGivenUp: 'What you give up adds up here',
+  givenUp_one: '{{number}} thing given up',
+  givenUp_other: '{{number}} things given up',
+  ofWork: '{{hours}} of work',
+  empty: 'Nothing yet. Add something you want.',
+  emptyHint:
+    'See what it would cost in hours, budgets and goals before you decide.',
+  allDecided: 'Nothing to decide right now.',
+  allDecidedHint: 'Add the next thing that catches your eye.',
+  until: 'Until {{time}}',
+  earlierMonths: 'Earlier months',
+  monthCounts: '{{bought}} bought · {{blocked}} given up',
+  search: {
+    label: 'Search',
+    placeholder: 'Search names and notes',
+    close: 'Close search',
+    clear: 'Clear search',
+    none: 'Nothing matches',
+    noneHint: 'Try fewer words, or another spelling.',
+  },
+  sort: {
+    label: 'Sort',
+    newest: 'Newest first',
+    price: 'Highest price',
+    desire: 'Highest desire',
+  },
+  needs: {
+    cooled_one: 'Still want {{name}}? The wait is over.',
+    cooled_other: 'Still want {{name}}? {{number}} wishes have cooled off.',
+    regret_one: 'You bought {{name}}. How does it feel now?',
+    regret_other: 'Look back on {{number}} purchases, starting with {{name}}.',
+    balance: 'Your balance is from {{date}}. Update it?',
+    spending: 'A new month. What have you spent so far?',
+    dismissSpending: 'Dismiss for this month',
+    more: 'Show {{number}} more',
+    fewer: 'Show fewer',
+    notificationsOff: 'Notifications are off, so reminders appear here.',
+  },
+};

@@ -1,3 +1,43 @@
 import type * as en from '../en';
 
-export const wishList: typeof en.wishList = {};
+export const wishList: typeof en.wishList = {
+  blockedThisMonth: '本月已拦截',
+  allTime: '累计 {{amount}}',
+  noneGivenUp: '每放弃一件，都会记在这里',
+  givenUp_one: '放弃了 {{number}} 件',
+  givenUp_other: '放弃了 {{number}} 件',
+  ofWork: '相当于 {{hours}}工作',
+  empty: '还没有心愿，添加一件想要的吧。',
+  emptyHint: '下单之前，先看看它要花多少工时，会怎样影响预算和目标。',
+  allDecided: '眼下没有要决定的心愿。',
+  allDecidedHint: '下次心动时，先记在这里。',
+  until: '{{time}} 结束',
+  earlierMonths: '更早的月份',
+  monthCounts: '买了 {{bought}} 件 · 放弃 {{blocked}} 件',
+  search: {
+    label: '搜索',
+    placeholder: '搜索名称或备注',
+    close: '退出搜索',
+    clear: '清空搜索',
+    none: '没有找到相关心愿',
+    noneHint: '换个关键词试试。',
+  },
+  sort: {
+    label: '排序',
+    newest: '最新在前',
+    price: '价格从高到低',
+    desire: '最想要的在前',
+  },
+  needs: {
+    cooled_one: '冷静期已结束，还想要「{{name}}」吗？',
+    cooled_other: '{{number}} 件心愿已过冷静期，还想要「{{name}}」吗？',
+    regret_one: '买下「{{name}}」后，现在感觉如何？',
+    regret_other: '有 {{number}} 笔购买待回顾，先从「{{name}}」开始吧。',
+    balance: '余额还是 {{date}}填的，更新一下？',
+    spending: '新的一个月，目前花了多少？',
+    dismissSpending: '本月不再提示',
+    more: '展开其余 {{number}} 条',
+    fewer: '收起',
+    notificationsOff: '通知未开启，提醒会显示在这里。',
+  },
+};

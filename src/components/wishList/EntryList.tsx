@@ -1,0 +1,150 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFormat} from '../../hooks/useFormat';
+import type {LocalDate, Month} from '../../rules/calendar';
+import type {Item, Wage} from '../../rules/records';
+import type {RowAction} from '../../rules/wishList/actions';
+import type {Entry} from '../../rules/wishList/entries';
+import type {SortOrder} from '../../rules/wishList/order';
+import {layout, space} from '../../styles';
+import {EmptyState, SectionHeader} from '../base';
+import {ADD_BUTTON_CLEARANCE} from './AddButton';
+import {MonthRow} from './MonthRow';
+import {NoMatches} from './SearchField';
+import type {OpenRow} from './SwipeActions';
+import {WishRow} from './WishRow';
+
+export interface EntryListProps {
+  entries: readonly Entry[];
+  /** The search that these entries answer; blank for the whole list. */
+  searchedFor: string;
+  order: SortOrder;
+  header?: ReactElement;
+  wage?: Wage;
+  today: LocalDate;
+  onOpen(item: Item): void;
+  onAction(action: RowAction, item: Item): void;
+  onToggleMonth(month: Month): void;
+}
+
+const idOf = (entry: Entry) => entry.id;
+const kindOf = (entry: Entry) => ('kind' in entry ? entry.kind : 'item');
+// Otherwise a new top row lands above the screen.
+const STAY_AT_OFFSET = {disabled: true};
+
+/** Says why no wish leads the list. */
+function NoWishes({first, searched}: {first?: Entry; searched: boolean}) {
+  const {t} = useTranslation();
+  if (first) {
+    return kindOf(first) === 'earlier' ? (
+      <EmptyState
+        icon="leaf-outline"
+        tint="green"
+        title={t('wishList.allDecided')}
+        message={t('wishList.allDecidedHint')}
+      />
+    ) : null;
+  }
+  return searched ? (
+    <NoMatches />
+  ) : (
+    <EmptyState
+      icon="sparkles-outline"
+      title={t('wishList.empty')}
+      message={t('wishList.emptyHint')}
+    />
+  );
+}
+
+export const EntryList = memo(function Entries({
+  entries,
+  searchedFor,
+  order,
+  header,
+  wage,
+  today,
+  onOpen,
+  onAction,
+  onToggleMonth,
+}: EntryListProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {bottom} = useSafeAreaInsets();
+  const list = useRef<FlashListRef<Entry>>(null);
+  const openRow: OpenRow = useRef(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [searchedFor, order]);
+
+  const renderEntry = useCallback(
+    (entry: Entry) => {
+      if (!('kind' in entry)) {
+        return (
+          <WishRow
+            item={entry}
+            wage={wage}
+            today={today}
+            openRow={openRow}
+            onOpen={onOpen}
+            onAction={onAction}
+          />
+        );
+      }
+      switch (entry.kind) {
+        case 'group':
+          return (
+            <SectionHeader
+              title={t(`common.status.${entry.status}`)}
+              note={format.money(entry.total)}
+              count={entry.count}
+            />
+          );
+        case 'earlier':
+          return <SectionHeader title={t('wishList.earlierMonths')} />;
+        case 'month':
+          return <MonthRow fold={entry} onToggle={onToggleMonth} />;
+      }
+    },
+    [t, format, wage, today, onOpen, onAction, onToggleMonth],
+  );
+  const renderItem = useCallback(
+    ({item}: {item: Entry}) => (
+      <View testID={`entry-${item.id}`} style={[layout.column, styles.entry]}>
+        {renderEntry(item)}
+      </View>
+    ),
+    [renderEntry],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      testID="wish-list"
+      data={entries}
+      renderItem={renderItem}
+      keyExtractor={idOf}
+      getItemType={kindOf}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => {
+        Keyboard.dismiss();
+        openRow.current?.close();
+      }}
+      contentContainerStyle={{paddingBottom: bottom + ADD_BUTTON_CLEARANCE}}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={layout.column}>
+            <NoWishes first={entries[0]} searched={searchedFor !== ''} />
+          </View>
+        </>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({entry: {paddingTop: space.sm}});
