@@ -12,7 +12,7 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['./test/support/setup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@shopify/flash-list|@notifee|nanoid|react-redux|@reduxjs|immer)',
+    'node_modules/(?!@?react-native|@react-navigation|@shopify/flash-list|@notifee|nanoid|react-redux|@reduxjs|immer|plist)',
   ],
   testTimeout: 120_000,
 };

@@ -85,6 +85,7 @@ export function useForm<Values extends FormikValues, Output>({
       setFieldValue(key, value);
     },
     setValues: formik.setValues,
+    reset: () => formik.resetForm(),
     focus: (path: Path<Values>) => inputs.get(path)?.focus(),
     submit() {
       if (!formik.isSubmitting) {

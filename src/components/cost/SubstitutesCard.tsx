@@ -5,7 +5,7 @@ import type {Simulation} from '../../rules/cost/simulation';
 import {layout, radius, themedStyles} from '../../styles';
 import {Icon, Row, Text} from '../base';
 import {CostCard, CostPrompt} from './CostCard';
-import {substituteIcon} from './substituteIcon';
+import {substituteIcon} from '../settings/substituteIcon';
 
 export function SubstitutesCard({
   cost: {substitutes, total},

@@ -63,10 +63,7 @@ export function BuySheet({
           min={plusDays(today, 1)}
           locale={format.locale}
           scheme={scheme}
-          onPick={day => {
-            setRegretOn(day);
-            setPicking(false);
-          }}
+          onPick={setRegretOn}
           onDismiss={() => setPicking(false)}
         />
       )}
