@@ -1,4 +1,5 @@
 export interface SharedFile {
+  /** From `FileService.uri`, in the exports folder. Android shares a bare path as text, and nothing outside the cache. */
   uri: string;
   name: string;
   mimeType: string;

@@ -1,1 +1,120 @@
-export const report = {};
+export const report = {
+  month: {
+    previous: 'Previous month',
+    next: 'Next month',
+    choose: 'Choose a month',
+    showing: '{{month}}, choose a month',
+    short: '{{month}} {{year}}',
+    year: 'Year',
+  },
+  decisions_one: '{{count}} decision',
+  decisions_other: '{{count}} decisions',
+  wishes_one: '{{count}} wish',
+  wishes_other: '{{count}} wishes',
+  opensItems: 'Shows the items behind it',
+  empty: {
+    title: 'Not enough data this month.',
+    thisMonth:
+      'The report begins when you buy or give up something on your wish list.',
+    pastMonth: 'Nothing was bought or given up in {{month}}.',
+    openWishList: 'Go to wish list',
+    openMonth: 'See {{month}}',
+  },
+  labels: {
+    calm: 'Calm keeper',
+    chaser: 'Trend chaser',
+    dreamer: 'Big-ticket dreamer',
+    balanced: 'Balanced',
+    forming: 'Taking shape',
+  },
+  reasons: {
+    calm: 'You gave up {{blocked}} of the {{decided}} things you decided on.',
+    chaser:
+      'You bought {{bought}} of {{decided}} things, with {{source}} as your top trigger.',
+    dreamer:
+      'Your median wish cost {{median}}, and large purchases start at {{threshold}}.',
+    balanced:
+      'You bought {{bought}} and gave up {{blocked}}, with no one habit standing out.',
+    forming_one: '{{count}} more decision earns this month’s label.',
+    forming_other: '{{count}} more decisions earn this month’s label.',
+  },
+  quietMonth: {
+    title: 'A quiet month',
+    reason_one: '{{count}} more decision would have earned a label.',
+    reason_other: '{{count}} more decisions would have earned a label.',
+  },
+  figures: {
+    blocked: 'Amount blocked',
+    hoursOfWork: '{{hours}} of work',
+    givenUp_one: '{{count}} thing given up',
+    givenUp_other: '{{count}} things given up',
+    regret: 'Regret rate',
+    answered: '{{regretted}} of {{answered}} regretted',
+    pending: '{{pending}} pending',
+    nothingBought: 'Nothing bought',
+    blockRate: 'Block rate',
+    blockedOf: '{{blocked}} of {{decided}} given up',
+    bought: 'Amount bought',
+    purchases_one: '{{count}} purchase',
+    purchases_other: '{{count}} purchases',
+  },
+  regrets: {
+    yes: 'Regretted',
+    no: 'No regret',
+    neutral: 'Neutral',
+    pending: 'Not answered yet',
+  },
+  triggers: {
+    title: 'Top triggers',
+    sources: 'By source',
+    weekdays: 'By weekday',
+    hours: 'By hour',
+    single:
+      'This wish began on a {{weekday}} around {{hour}}, from {{source}}.',
+    together: 'Most wishes began {{when}}, from {{source}}.',
+    apart:
+      'Your top triggers were {{source}}, {{weekday}}s and the hour from {{hour}}.',
+    when: {
+      night: 'in the small hours of {{weekday}}s',
+      morning: 'on {{weekday}} mornings',
+      afternoon: 'on {{weekday}} afternoons',
+      evening: 'on {{weekday}} evenings',
+    },
+    from: {
+      social: 'social media',
+      friend: 'friends',
+      ad: 'ads',
+      livestream: 'livestreams',
+      store: 'store visits',
+      other: 'other sources',
+    },
+  },
+  trend: {title: 'Blocked over six months', total: 'Six-month total'},
+  cuts: {
+    title: 'Where to cut',
+    over: '{{amount}} over',
+    left: '{{amount}} left',
+    spentOf: '{{spent}} spent of {{limit}}',
+    opensBudget: 'Opens this budget',
+    openBudgets: 'See budgets',
+    allWithin: 'Nothing to cut: every budget is under 90% of its limit.',
+    noSpending:
+      'No spending was entered for this month, so there are no suggestions.',
+  },
+  pdf: {
+    export: 'Export PDF',
+    preparing: 'Preparing PDF…',
+    renderFailed:
+      'The PDF could not be made. Check that the phone has free space.',
+    shareFailed: 'The share sheet could not be opened.',
+    title: 'Monthly report',
+    decisions: 'Decisions',
+    columns: {
+      date: 'Date',
+      name: 'Item',
+      source: 'Source',
+      outcome: 'Decision',
+      price: 'Price',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {Card, CardHeader} from '../base';
+import {ChartButton} from './ChartButton';
+import {ColumnChart} from './ColumnChart';
+import type {Breakdown, ColumnChartView} from './view';
+
+interface TrendCardProps {
+  trend: ColumnChartView;
+  onOpen(breakdown: Breakdown): void;
+}
+
+export function TrendCard({trend, onOpen}: TrendCardProps) {
+  const {t} = useTranslation();
+  return (
+    <Card>
+      <CardHeader
+        icon="shield-checkmark-outline"
+        tint="green"
+        title={t('report.trend.title')}
+      />
+      <ChartButton chart={trend} onOpen={onOpen}>
+        <ColumnChart chart={trend} />
+      </ChartButton>
+    </Card>
+  );
+}
