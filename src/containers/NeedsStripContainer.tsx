@@ -13,12 +13,14 @@ import {
 } from '../store/selectors/needs';
 import {settingsChanged} from '../store/slices/settings';
 import {BalanceEditor} from './BalanceEditor';
+import {SpendingEditor} from './SpendingEditor';
 
 export function NeedsStripContainer() {
   const navigation = useNavigation<StackNavigation>();
   const dispatch = useAppDispatch();
   const {links} = useServices();
-  const [editingBalance, setEditingBalance] = useState(false);
+  const [editing, setEditing] = useState<'balance' | 'spending'>();
+  const closeEditor = () => setEditing(undefined);
   const open = useAppSelector(selectOpenItems);
   const todaysNeeds = useAppSelector(selectTodaysNeeds);
   const remindersRefused = useAppSelector(selectRemindersRefused);
@@ -32,10 +34,8 @@ export function NeedsStripContainer() {
         return navigation.navigate('Revisit', {itemId: need.item.id});
       case 'regret':
         return navigation.navigate('Regret', {itemId: need.item.id});
-      case 'balance':
-        return setEditingBalance(true);
-      case 'spending':
-        return navigation.navigate('Budgets', {section: 'budgets'});
+      default:
+        return setEditing(need.kind);
     }
   }
 
@@ -50,9 +50,8 @@ export function NeedsStripContainer() {
         }
         onOpenSettings={() => links.openSystemSettings()}
       />
-      {editingBalance && (
-        <BalanceEditor onClose={() => setEditingBalance(false)} />
-      )}
+      {editing === 'balance' && <BalanceEditor onClose={closeEditor} />}
+      {editing === 'spending' && <SpendingEditor onClose={closeEditor} />}
     </>
   );
 }

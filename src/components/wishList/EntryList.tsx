@@ -1,9 +1,10 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {memo, useCallback, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFormat} from '../../hooks/useFormat';
+import {useListFromTop} from '../../hooks/useListFromTop';
 import type {LocalDate, Month} from '../../rules/calendar';
 import type {Item, Wage} from '../../rules/records';
 import type {RowAction} from '../../rules/wishList/actions';
@@ -73,12 +74,8 @@ export const EntryList = memo(function Entries({
   const {t} = useTranslation();
   const format = useFormat();
   const {bottom} = useSafeAreaInsets();
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useListFromTop<Entry>(`${order} ${searchedFor}`);
   const openRow: OpenRow = useRef(null);
-
-  useEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [searchedFor, order]);
 
   const renderEntry = useCallback(
     (entry: Entry) => {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
-import {monthOf, type LocalDate} from '../../rules/calendar';
+import type {LocalDate} from '../../rules/calendar';
 import {hoursDecided, hoursOfWork} from '../../rules/cost/hours';
 import {isOpen, type Item, type Wage} from '../../rules/records';
 import {layout} from '../../styles';
@@ -48,9 +48,7 @@ export function WishSummary({item, wage, today}: WishSummaryProps) {
             <Countdown item={item} />
           ) : (
             <Text variant="caption" color="secondary">
-              {monthOf(item.decidedOn) === monthOf(today)
-                ? format.date(item.decidedOn)
-                : format.fullDate(item.decidedOn)}
+              {format.day(item.decidedOn, today)}
             </Text>
           )}
           {hours && (
