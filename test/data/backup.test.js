@@ -229,7 +229,19 @@ describe('on a phone in use', () => {
       ['other JSON', () => strToU8('{"items":[]}'), 'notBackup'],
       ['another zip', () => zipSync({'a.txt': Uint8Array.of(1)}), 'notBackup'],
       ['a cut-off zip', () => zip.slice(0, 900), 'cutOff'],
-      ['cut-off JSON', () => strToU8(json.slice(0, 900)), 'cutOff'],
+      ['cut-off JSON', () => strToU8(json.slice(0, 900)), 'brokenJson'],
+      [
+        'a version as text',
+        () => edited(backup => (backup.version = '1')),
+        'invalidValue',
+        'version',
+      ],
+      [
+        'times in seconds',
+        () => edited(backup => (backup.createdAt = 1_799_329_200)),
+        'invalidValue',
+        'createdAt',
+      ],
       [
         'a changed byte in the records',
         () => patched(() => 0, 400, [0, 0]),

@@ -207,9 +207,12 @@ test('whatever the user does is saved, and loads again', async () => {
     buy: ({id}) => buy(id, CHOICES),
     extend: ({id}) => decisions.extendWait(id),
     regret: ({id}) => decisions.answerRegret(id, 'yes'),
-    deposit: ({id}, _, {goals}) => decisions.putTowardsGoal(id, goals[0]),
-    depositOnReachedGoal: ({id}, _, {goals: [goal]}) =>
-      decisions.putTowardsGoal(id, {...goal, saved: goal.target}),
+    deposit:
+      ({id}, _, {goals}) =>
+      dispatch => {
+        dispatch(giveUp([id]));
+        dispatch(decisions.putTowardsGoal([id], goals[0].id));
+      },
     uncategorise: ({categoryId}) =>
       categoryDeleted({id: categoryId, month: '2027-01'}),
   };

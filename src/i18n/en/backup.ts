@@ -66,6 +66,8 @@ export const backup = {
     notBackup: 'This file is not an Afterwant backup.',
     cutOff: 'This file is cut off or incomplete. Copy or download it again.',
     damaged: 'This zip file is damaged. Copy or download it again.',
+    brokenJson:
+      'This file is cut off, or was edited and is no longer valid JSON. Use the original.',
     notUtf8: 'This file was saved in another encoding. Save it as UTF-8.',
     locked:
       'This zip file has a password or an unusual compression. Unzip it, then zip it again without either.',

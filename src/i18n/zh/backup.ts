@@ -64,6 +64,7 @@ export const backup: typeof en.backup = {
     notBackup: '这不是 Afterwant 的备份文件。',
     cutOff: '文件不完整，请重新传输或下载。',
     damaged: 'zip 文件已损坏，请重新传输或下载。',
+    brokenJson: '文件不完整，或被修改后不再是有效的 JSON，请使用原始文件。',
     notUtf8: '文件编码不对，请另存为 UTF-8。',
     locked:
       'zip 文件设有密码或用了特殊的压缩方式，请解压后用默认方式重新压缩。',

@@ -16,12 +16,13 @@ const BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
 
 const envelopeSchema = z.object({
   app: z.literal(APP),
-  version: z.number(),
+  version: z.unknown().optional(),
   items: z.unknown().optional(),
 });
 const backupSchema = z.object({
   version: z.literal(FORMAT_VERSION),
-  createdAt: timestampSchema,
+  // No zip is older, and a file whose times were turned into seconds would pass for one from 1970.
+  createdAt: timestampSchema.min(Date.UTC(1979, 11, 31)),
   ...userRecords,
 });
 
@@ -72,7 +73,7 @@ function parseJson(file: Uint8Array): unknown {
     if (!beginsLikeBackup(file)) {
       throw new Refusal({cause: 'notBackup'});
     }
-    throw new Refusal({cause: text === undefined ? 'notUtf8' : 'cutOff'});
+    throw new Refusal({cause: text === undefined ? 'notUtf8' : 'brokenJson'});
   }
 }
 
@@ -83,7 +84,7 @@ export function decodeRecords(file: Uint8Array) {
   if (!envelope) {
     throw new Refusal({cause: 'notBackup'});
   }
-  if (envelope.version > FORMAT_VERSION) {
+  if (Number(envelope.version) > FORMAT_VERSION) {
     throw new Refusal({cause: 'newer'});
   }
   if (Array.isArray(envelope.items) && envelope.items.length > MAX_ITEMS) {

@@ -3,12 +3,21 @@ export const MAX_FILE_BYTES = 2_000_000_000;
 export const MAX_RECORDS_BYTES = 50_000_000;
 export const MAX_ITEMS = 50_000;
 
+type FileCause =
+  | 'notBackup'
+  | 'newer'
+  | 'cutOff'
+  | 'damaged'
+  | 'locked'
+  | 'severalBackups'
+  | 'brokenJson'
+  | 'notUtf8'
+  | 'fileTooLarge'
+  | 'recordsTooLarge'
+  | 'tooManyItems';
+
 export type RefusalReason =
-  | {cause: 'notBackup' | 'cutOff' | 'damaged' | 'notUtf8' | 'locked' | 'newer'}
-  | {
-      cause:
-        'severalBackups' | 'fileTooLarge' | 'recordsTooLarge' | 'tooManyItems';
-    }
+  | {cause: FileCause}
   /** `place` is a path in the JSON, such as items[3].price. */
   | {cause: 'invalidValue' | 'tooLong' | 'repeated'; place: string};
 

@@ -7,9 +7,11 @@ export type LoadFault = 'unreadable' | 'damaged' | 'newer';
 
 export class LoadFailure extends Error {
   readonly fault: LoadFault;
+  readonly cause: unknown;
 
   constructor(fault: LoadFault, cause?: unknown) {
-    super(`The stored data is ${fault}.`, {cause});
+    super(`The stored data is ${fault}.`);
+    this.cause = cause;
     this.fault = fault;
   }
 }
