@@ -24,6 +24,7 @@ module.exports = defineConfig({
   projects: [
     {name: 'browser', testDir: 'test/browser'},
     {name: 'screenshots', testDir: 'test/screenshots'},
+    {name: 'bench', testDir: 'bench'},
   ],
   webServer: served
     ? undefined
