@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {SAVINGS_YEARS} from '../cost/savings';
 import type {Money} from '../money';
 import {idSchema, nameSchema, rateSchema} from './values';
 
@@ -22,7 +23,11 @@ export const bonusResultSchema = z.object({
   /** Goals with no monthly contribution are left out. */
   gains: z.array(z.object({goalId: idSchema, days: count})),
   annualReturn: rateSchema,
-  growth: z.array(z.object({years: count, value: figure, gain: figure})).max(3),
+  growth: z
+    .array(
+      z.object({years: z.literal(SAVINGS_YEARS), value: figure, gain: figure}),
+    )
+    .max(3),
 });
 
 const cartOptionSchema = z.object({

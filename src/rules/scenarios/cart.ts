@@ -1,9 +1,21 @@
 import {simulatePurchase, type Finances} from '../cost/simulation';
 import {decimal, money, smaller, sum, toFixed, type Decimal} from '../money';
-import type {CartInputs, CartLine, CartOption, CartResult} from '../records';
+import type {
+  CartInputs,
+  CartLine,
+  CartOption,
+  CartResult,
+  OpenItem,
+  RunOf,
+} from '../records';
 import {apportion, hoursFigure} from './figures';
 
-export const TOP_COUNT = 3;
+const TOP_COUNT = 3;
+
+export function lineFromWish(wish: OpenItem): CartLine {
+  const {id, name, price, desire, categoryId} = wish;
+  return {id, name, price, desire, categoryId, quantity: 1};
+}
 
 export const lineTotal = ({price, quantity}: CartLine) =>
   decimal(price).times(quantity);
@@ -12,7 +24,7 @@ export const subtotalOf = (lines: readonly CartLine[]) =>
   sum(lines.map(lineTotal));
 
 /** Most wanted first, then cheaper, then in the order entered. */
-export function rankLines(lines: readonly CartLine[]): CartLine[] {
+function rankLines(lines: readonly CartLine[]): CartLine[] {
   return lines
     .map((line, index) => ({line, index, total: lineTotal(line)}))
     .sort(
@@ -104,4 +116,15 @@ export function workOutCart(
     difference,
     differenceHours: hoursFigure(difference, finances.profile),
   };
+}
+
+/** The top 3 can cost more than everything, when they miss a discount or free shipping. */
+export function cartVerdict({
+  inputs,
+  result,
+}: Pick<RunOf<'cart'>, 'inputs' | 'result'>) {
+  if (inputs.lines.length <= TOP_COUNT) {
+    return 'fewLines';
+  }
+  return decimal(result.difference).gt(0) ? 'topCheaper' : 'topNoCheaper';
 }

@@ -42,3 +42,10 @@ export function apportion(
     share.units.plus(toppedUp.includes(share) ? 1 : 0).div(scale),
   );
 }
+
+export function directionOf(change: Amount) {
+  if (decimal(change).isZero()) {
+    return 'same';
+  }
+  return decimal(change).gt(0) ? 'more' : 'less';
+}

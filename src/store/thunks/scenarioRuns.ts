@@ -2,7 +2,6 @@ import {decimal, larger, money, ZERO} from '../../rules/money';
 import type {ScenarioDraft} from '../../rules/records';
 import {pendingDeposits} from '../../rules/scenarios/bonus';
 import {workOutRun} from '../../rules/scenarios/run';
-import {newId} from '../newId';
 import {selectFinances, selectGoals} from '../selectors/finances';
 import {selectRun} from '../selectors/scenarioRuns';
 import {goalSaved} from '../slices/goals';
@@ -10,15 +9,14 @@ import {runSaved} from '../slices/scenarioRuns';
 import type {AppThunk} from '../types';
 import {catchUp} from './time';
 
-/** Works the draft out against today's finances, and gives the run's id. */
+/** Works the draft out against today's finances, as a new run or in place of the one with this id. */
 export const saveRun =
-  (draft: ScenarioDraft, id = newId()): AppThunk<string> =>
+  (id: string, draft: ScenarioDraft): AppThunk =>
   (dispatch, getState) => {
     const now = dispatch(catchUp());
     const state = getState();
     const base = selectRun(state, id) ?? {id, createdAt: now};
     dispatch(runSaved(workOutRun(base, draft, selectFinances(state), now)));
-    return id;
   };
 
 type Deposits = ReturnType<typeof pendingDeposits>['deposits'];

@@ -1,0 +1,154 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../../hooks/useFormat';
+import type {CartLine} from '../../../rules/records';
+import {lineTotal, subtotalOf} from '../../../rules/scenarios/cart';
+import {upsert, without} from '../../../store/lists';
+import {layout, space} from '../../../styles';
+import {
+  EmptyState,
+  FieldError,
+  Hero,
+  MoneyField,
+  SectionHeader,
+  Stack,
+  TouchableCard,
+  ValueRow,
+} from '../../base';
+import {FoldedFields, RunNameField} from '../form/FieldGroups';
+import {FormIntro, FormPage} from '../form/FormPage';
+import {useScenarioForm, type ScenarioFormProps} from '../form/useScenarioForm';
+import {SCENARIO_LOOKS} from '../scenarioLooks';
+import {AddLines} from './AddLines';
+import {cartSchema, cartValues} from './cartFields';
+import {CartLineRow} from './CartLineRow';
+import {CartLineSheet} from './CartLineSheet';
+
+const TERMS = [
+  'every',
+  'off',
+  'coupon',
+  'couponFrom',
+  'shipping',
+  'freeShippingFrom',
+] as const;
+
+export function CartForm({
+  run,
+  wishes,
+  categories,
+  onSubmit,
+  onClose,
+}: ScenarioFormProps<'cart'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const form = useScenarioForm(cartSchema, cartValues(run, format), onSubmit);
+  const [editing, setEditing] = useState<CartLine>();
+  const {lines} = form.values;
+  const subtotal = useMemo(() => subtotalOf(lines), [lines]);
+  const linesError = form.errorAt('lines');
+
+  const renderLine = useCallback(
+    ({item: line}: {item: CartLine}) => (
+      <View style={[layout.column, styles.line]}>
+        <TouchableCard
+          label={`${line.name}, ${format.money(lineTotal(line))}`}
+          accessibilityHint={t('scenarios.cart.editLine')}
+          onPress={() => setEditing(line)}>
+          <CartLineRow line={line} />
+        </TouchableCard>
+      </View>
+    ),
+    [format, t],
+  );
+
+  const header = (
+    <>
+      <Hero>
+        <FormIntro type="cart" />
+      </Hero>
+      <Stack gap="md" style={[layout.column, styles.header]}>
+        <RunNameField form={form} />
+        <FoldedFields
+          label={t('scenarios.cart.more')}
+          form={form}
+          names={TERMS}>
+          {TERMS.map(name => (
+            <MoneyField
+              key={name}
+              optional
+              label={t(`scenarios.cart.fields.${name}`)}
+              {...form.field(name)}
+            />
+          ))}
+        </FoldedFields>
+        <SectionHeader
+          title={t('scenarios.cart.inCart')}
+          count={lines.length || undefined}
+        />
+        <AddLines
+          lines={lines}
+          wishes={wishes}
+          categories={categories}
+          onAdd={added => form.set('lines', [...lines, ...added])}
+        />
+        {lines.length === 0 && (
+          <EmptyState
+            {...SCENARIO_LOOKS.cart}
+            title={t('scenarios.cart.emptyTitle')}
+            message={t('scenarios.cart.emptyMessage')}
+          />
+        )}
+      </Stack>
+    </>
+  );
+
+  return (
+    <FormPage
+      list
+      type="cart"
+      onSubmit={form.submit}
+      onClose={onClose}
+      tally={
+        linesError ? (
+          <FieldError message={linesError} />
+        ) : (
+          <ValueRow
+            label={t('scenarios.cart.subtotal')}
+            value={format.money(subtotal)}
+          />
+        )
+      }>
+      <FlashList
+        testID="cart-list"
+        data={lines}
+        keyExtractor={line => line.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={header}
+        renderItem={renderLine}
+      />
+      {editing && (
+        <CartLineSheet
+          line={editing}
+          categories={categories}
+          onSave={line =>
+            form.set('lines', upsert(lines, {...line, id: editing.id}))
+          }
+          onRemove={() => {
+            form.set('lines', without(lines, editing.id));
+            setEditing(undefined);
+          }}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingTop: space.lg, paddingBottom: space.md},
+  line: {paddingBottom: space.sm},
+});

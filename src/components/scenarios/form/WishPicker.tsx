@@ -1,0 +1,106 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../../hooks/useFormat';
+import type {Item} from '../../../rules/records';
+import {space} from '../../../styles';
+import {Button, CheckRow, EmptyState, Sheet, TextField} from '../../base';
+import {ItemBadge} from '../../items/ItemBadge';
+
+export type Wish = Pick<
+  Item,
+  'id' | 'name' | 'price' | 'categoryId' | 'photoPath'
+>;
+
+interface WishRowProps {
+  wish: Wish;
+  ticked: readonly string[];
+  onChange(ticked: string[]): void;
+}
+
+export function WishRow({wish, ticked, onChange}: WishRowProps) {
+  const format = useFormat();
+  return (
+    <CheckRow
+      label={wish.name}
+      note={format.money(wish.price)}
+      leading={<ItemBadge item={wish} size={36} />}
+      checked={ticked.includes(wish.id)}
+      onChange={checked =>
+        onChange(
+          checked ? [...ticked, wish.id] : ticked.filter(id => id !== wish.id),
+        )
+      }
+    />
+  );
+}
+
+interface WishPickerProps {
+  wishes: readonly Wish[];
+  initiallyTicked?: string[];
+  onDone(ticked: string[]): void;
+  onClose(): void;
+}
+
+const fold = (text: string) => text.normalize('NFKC').trim().toLowerCase();
+
+export function WishPicker({
+  wishes,
+  initiallyTicked = [],
+  onDone,
+  onClose,
+}: WishPickerProps) {
+  const {t} = useTranslation();
+  const [ticked, setTicked] = useState(initiallyTicked);
+  const [query, setQuery] = useState('');
+  const matches = useMemo(
+    () => wishes.filter(({name}) => fold(name).includes(fold(query))),
+    [wishes, query],
+  );
+  return (
+    <Sheet
+      list
+      title={t('scenarios.picker.title')}
+      dirty={ticked.join() !== initiallyTicked.join()}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('scenarios.picker.done', {ticked: ticked.length})}
+          onPress={() => onDone(ticked)}
+        />
+      }>
+      <View style={styles.search}>
+        <TextField
+          label={t('scenarios.picker.search')}
+          returnKeyType="search"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        testID="wish-picker-list"
+        data={matches}
+        keyExtractor={wish => wish.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.rows}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('scenarios.picker.noMatch')}
+          />
+        }
+        renderItem={({item}) => (
+          <WishRow wish={item} ticked={ticked} onChange={setTicked} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: space.page, paddingVertical: space.sm},
+  rows: {paddingHorizontal: space.xs},
+});

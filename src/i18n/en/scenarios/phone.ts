@@ -1,0 +1,55 @@
+export const phone = {
+  title: 'Changing phones',
+  blurb: 'Upgrade now or keep it another year?',
+  intro:
+    'A phone’s price is spread over the years you use it. See what each one costs a year.',
+  newPhone: 'The new phone',
+  currentPhone: 'Your phone now',
+  more: 'Compare with keeping it another year',
+  fields: {
+    newPrice: 'New phone’s price',
+    years: 'Years you expect to use it',
+    currentPrice: 'What you paid for it',
+    yearsOwned: 'Years you have had it',
+    tradeIn: 'Trade-in value',
+    repairs: 'Repairs if you keep it',
+    tradeInNextYear: 'Trade-in value a year from now',
+    newResale: 'New phone’s resale value',
+  },
+  repairsHint: 'A new battery or screen, for example.',
+  resaleHint: 'What it will fetch when you are done with it.',
+  aboveTradeIn: 'Enter no more than today’s trade-in value.',
+  abovePrice: 'Enter no more than the new phone’s price.',
+  keepingUnknown: 'To compare with keeping it, enter this or the repairs.',
+  newYearly: 'New phone, a year',
+  currentYearly: 'Current phone, a year',
+  afterTradeIn: '{{amount}} after trade-in',
+  verdict: {
+    less: 'The new phone costs <b>{{amount}} less</b> a year than yours has so far.',
+    more: 'The new phone costs <b>{{amount}} more</b> a year than yours has so far.',
+    same: 'The new phone costs <b>the same</b> a year as yours has so far.',
+    covered:
+      'The trade-in <b>pays for the new phone</b>, with {{amount}} to spare.',
+  },
+  keepVerdict: {
+    more: 'From here on, <b>keeping yours another year</b> is {{amount}} cheaper than changing.',
+    less: 'From here on, <b>changing now</b> is {{amount}} cheaper than keeping yours another year.',
+    same: 'From here on, changing now and keeping yours another year <b>cost the same</b>.',
+  },
+  yearly: 'Cost per year of use',
+  keepOrChange: 'The next 12 months',
+  keep: 'Keep it',
+  change: 'Change now',
+  looksAhead:
+    'What you paid for your phone is spent either way, so it is left out here.',
+  addKeeping: 'Add repairs and next year’s trade-in to compare with keeping it',
+  byYears: 'Yearly cost by years used',
+  breakEven:
+    'After <b>{{years}}</b> of use, it has cost no more a year than your current phone.',
+  working: {
+    new: '(New price − trade-in) ÷ years of use',
+    current: 'What you paid ÷ years owned',
+    keep: 'Keeping it: repairs + trade-in value lost',
+    change: 'Changing: (new price − its resale) ÷ years of use',
+  },
+};
