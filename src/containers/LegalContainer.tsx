@@ -1,10 +1,6 @@
-import {Screen} from '../components/base';
 import type {StackProps} from '../navigation/routes';
+import {LegalScreen} from '../screens/LegalScreen';
 
-export function LegalContainer({navigation}: StackProps<'Legal'>) {
-  return (
-    <Screen title="Legal" onBack={navigation.goBack}>
-      {null}
-    </Screen>
-  );
+export function LegalContainer({navigation, route}: StackProps<'Legal'>) {
+  return <LegalScreen page={route.params.page} onBack={navigation.goBack} />;
 }

@@ -15,12 +15,11 @@ export const PRODUCTS = {
 
 export type ProductKey = keyof typeof PRODUCTS;
 
-export const PLANS = ['yearly', 'monthly', 'lifetime'] as const;
-export const PACKS = ['bonus', 'cart', 'move', 'car'] as const;
+const PLANS = ['yearly', 'monthly', 'lifetime'] as const;
+const PACKS = ['bonus', 'cart', 'move', 'car'] as const;
 export const PRODUCT_KEYS: readonly ProductKey[] = [...PLANS, ...PACKS];
 
-export type Plan = (typeof PLANS)[number];
-export type Pack = (typeof PACKS)[number];
+type Pack = (typeof PACKS)[number];
 
 export const isPack = (name: string | undefined): name is Pack =>
   PACKS.some(pack => pack === name);
