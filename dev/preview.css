@@ -25,6 +25,8 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* Phones do not snap glyphs to pixels. */
+  text-rendering: geometricPrecision;
 }
 .phone {
   position: fixed;

@@ -5,7 +5,7 @@ async function dragAcrossCurve(page, from, to) {
   const chart = page.getByTestId('balance-chart');
   await chart.evaluate(element => element.scrollIntoView({block: 'start'}));
   const {x, y, width} = await chart.boundingBox();
-  const place = day => [x + 42 + ((width - 52) * day) / 30, y + 60];
+  const place = day => [x + 48 + ((width - 58) * day) / 30, y + 60];
   await page.mouse.move(...place(from));
   await page.mouse.down();
   await page.mouse.move(...place(to), {steps: 4});

@@ -94,7 +94,7 @@ const useStyles = themedStyles(({colors, tints}) => ({
     borderRadius: radius.field,
   },
   large: {minHeight: 50, borderRadius: radius.card},
-  grow: {flexGrow: 1, minWidth: '45%'},
+  grow: {flexGrow: 1, minWidth: '48%'},
   bare: {paddingHorizontal: 0, gap: 6},
   primary: {backgroundColor: colors.primaryFill},
   good: {backgroundColor: colors.goodFill},

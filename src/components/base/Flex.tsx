@@ -13,7 +13,11 @@ export function Stack({gap = 'sm', align, fill, style, ...props}: FlexProps) {
   return (
     <View
       {...props}
-      style={[{gap: spacing, alignItems: align}, fill && layout.fill, style]}
+      style={[
+        {rowGap: spacing, columnGap: spacing, alignItems: align},
+        fill && layout.fill,
+        style,
+      ]}
     />
   );
 }

@@ -136,7 +136,7 @@ export function BalanceChart({
               />
               <SvgText
                 {...chartText}
-                x={plot.left - 8}
+                x={plot.left - 12}
                 y={y(tick) + 4}
                 textAnchor="end"
                 fill={colors.secondary}>

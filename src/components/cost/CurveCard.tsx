@@ -1,8 +1,10 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {plusDays} from '../../rules/calendar';
 import type {Curve} from '../../rules/cost/curve';
+import {space} from '../../styles';
 import {Button, Notice, Row, Stack, Text, ValueRow} from '../base';
 import {BalanceChart, LineKey} from './BalanceChart';
 import {CostCard, CostPrompt} from './CostCard';
@@ -94,67 +96,76 @@ export function CurveCard({
           onPress={onUpdateBalance}
         />
       )}
-      <BalanceChart
-        start={start}
-        label={
-          stale
-            ? t('cost.curve.stale')
-            : t('cost.curve.summary', {
-                lowest,
-                days: format.days(daysBelowZero.length),
-              })
-        }
-        lines={(['ifNot', 'ifBought'] as const).map(line => ({
-          ...LINES[line],
-          values: points.map(each => each[line]),
-        }))}
-        redDays={daysBelowZero}
-        marks={scale => (
-          <CurveMarks curve={curve} readDay={readDay} scale={scale} />
-        )}
-        onDrag={drag}
-      />
-      <DayStepper
-        day={readDay}
-        onChange={setReadDay}
-        earlierLabel={t('cost.curve.previousDay')}
-        laterLabel={t('cost.curve.nextDay')}>
-        <Text
-          variant="caption"
-          weight="medium"
-          color="secondary"
-          align="center">
-          {readDate}
-        </Text>
-        {(['ifBought', 'ifNot'] as const).map(line => (
-          <Row key={line}>
-            <LineKey {...LINES[line]} />
-            <Stack fill>
-              <ValueRow
-                variant="small"
-                label={t(`cost.curve.${line}`)}
-                value={format.money(point[line])}
-                color={!stale && point[line].lt(0) ? 'over' : 'text'}
-              />
-            </Stack>
-          </Row>
-        ))}
-      </DayStepper>
+      <View style={stale && styles.outdated}>
+        <BalanceChart
+          start={start}
+          label={
+            stale
+              ? t('cost.curve.stale')
+              : t('cost.curve.summary', {
+                  lowest,
+                  days: format.days(daysBelowZero.length),
+                })
+          }
+          lines={(['ifNot', 'ifBought'] as const).map(line => ({
+            ...LINES[line],
+            values: points.map(each => each[line]),
+          }))}
+          redDays={daysBelowZero}
+          marks={scale => (
+            <CurveMarks curve={curve} readDay={readDay} scale={scale} />
+          )}
+          onDrag={stale ? undefined : drag}
+        />
+      </View>
       {!stale && (
-        <Row spread wrap>
-          <Text
-            variant="small"
-            weight="medium"
-            color={daysBelowZero.length > 0 ? 'over' : 'secondary'}>
-            {lowest}
-          </Text>
-          <Button
-            variant="link"
-            label={t('cost.curve.update')}
-            onPress={onUpdateBalance}
-          />
-        </Row>
+        <>
+          <DayStepper
+            day={readDay}
+            onChange={setReadDay}
+            earlierLabel={t('cost.curve.previousDay')}
+            laterLabel={t('cost.curve.nextDay')}>
+            <Text
+              variant="caption"
+              weight="medium"
+              color="secondary"
+              align="center">
+              {readDate}
+            </Text>
+            {(['ifBought', 'ifNot'] as const).map(line => (
+              <Row key={line}>
+                <LineKey {...LINES[line]} />
+                <Stack fill>
+                  <ValueRow
+                    variant="small"
+                    label={t(`cost.curve.${line}`)}
+                    value={format.money(point[line])}
+                    color={!stale && point[line].lt(0) ? 'over' : 'text'}
+                  />
+                </Stack>
+              </Row>
+            ))}
+          </DayStepper>
+          <Row spread wrap style={styles.foot}>
+            <Text
+              variant="small"
+              weight="medium"
+              color={daysBelowZero.length > 0 ? 'over' : 'secondary'}>
+              {lowest}
+            </Text>
+            <Button
+              variant="link"
+              label={t('cost.curve.update')}
+              onPress={onUpdateBalance}
+            />
+          </Row>
+        </>
       )}
     </CostCard>
   );
 }
+
+const styles = StyleSheet.create({
+  outdated: {opacity: 0.35},
+  foot: {marginVertical: -space.sm, rowGap: 0},
+});

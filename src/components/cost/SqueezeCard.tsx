@@ -6,10 +6,15 @@ import {
   type SqueezeLine,
 } from '../../rules/cost/squeeze';
 import {smaller} from '../../rules/money';
+import type {Category} from '../../rules/records';
 import {Bar, Disclosure, Divider, Stack, Text, ValueRow} from '../base';
 import {CostCard, CostPrompt} from './CostCard';
 
-export function SqueezeBar({line}: {line: SqueezeLine}) {
+type NamedLine = Omit<SqueezeLine, 'category'> & {
+  category: Pick<Category, 'name' | 'monthlyLimit'>;
+};
+
+export function SqueezeBar({line}: {line: NamedLine}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {category, spent, charge, overrun, alreadyOver} = line;

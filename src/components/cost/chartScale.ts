@@ -1,7 +1,7 @@
 import {CURVE_DAYS} from '../../rules/cost/curve';
 
 export const CHART_HEIGHT = 176;
-const MARGIN = {top: 10, right: 10, bottom: 24, left: 42};
+const MARGIN = {top: 10, right: 10, bottom: 24, left: 48};
 
 /** Round values, about three steps apart, that cover `low` to `high`. */
 export function axisTicks(low: number, high: number): number[] {

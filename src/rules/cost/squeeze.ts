@@ -23,7 +23,8 @@ export interface Squeeze {
   others: SqueezeLine[];
 }
 
-export const isOverrun = (line: SqueezeLine) => line.overrun.gt(0);
+export const isOverrun = ({overrun}: Pick<SqueezeLine, 'overrun'>) =>
+  overrun.gt(0);
 
 function squeezeLine(
   budget: Budget,
