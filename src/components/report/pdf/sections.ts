@@ -130,7 +130,7 @@ export function decisionTable({decided}: ReportView, wording: Wording) {
       markup`<th class="${column}">${t(`report.pdf.columns.${column}`)}</th>`,
   );
   return markup`
-  <section>
+  <section class="whole">
     <h2>${t('report.pdf.decisions')}</h2>
     <table class="decisions">
       <thead><tr>${headings}</tr></thead>

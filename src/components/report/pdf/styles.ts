@@ -23,7 +23,9 @@ small { font-size: 11px; line-height: 16px; font-weight: 400; color: ${colors.se
 .over { color: ${colors.over}; }
 .good { color: ${colors.good}; }
 
-header { position: relative; padding: 20px 26px 24px; color: ${colors.onBand}; font-size: 14px; line-height: 20px; }
+/* Positioned boxes print last. With all of them positioned, the PDF's text keeps its reading order. */
+header, section, footer { position: relative; }
+header { padding: 20px 26px 24px; color: ${colors.onBand}; font-size: 14px; line-height: 20px; }
 header > svg { position: absolute; top: 0; left: 0; }
 header > div { position: relative; }
 .label { display: flex; align-items: center; gap: 20px; margin-top: 16px; }
