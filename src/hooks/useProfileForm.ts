@@ -1,4 +1,5 @@
 import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {CURRENCIES, type Currency} from '../rules/currencies';
 import {LAST_PAYDAY, MAX_HOURS_PER_MONTH} from '../rules/limits';
@@ -12,21 +13,24 @@ import {
 import {profileSchema, type Profile} from '../rules/records';
 import {selectProfile} from '../store/selectors/finances';
 import {selectLanguage} from '../store/selectors/session';
-import type {FieldRules} from '../utils/fieldRules';
+import {createFieldRules, type FieldRules} from '../utils/fieldRules';
 import {createFormat, type Format} from '../utils/format';
 import {useForm} from './useForm';
 import {useAppSelector} from './useStore';
 
-function draftSchema(
-  {optional, money, whole, percent}: FieldRules,
-  currency: Currency,
-) {
+function paySchema({optional, money, whole}: FieldRules, currency: Currency) {
+  return z.object({
+    incomeMode: profileSchema.shape.incomeMode,
+    income: optional(money({allow: 'zero', currency})),
+    hoursPerMonth: optional(whole(1, MAX_HOURS_PER_MONTH)),
+  });
+}
+
+function draftSchema(rules: FieldRules, currency: Currency) {
+  const {optional, money, whole, percent} = rules;
   const amount = optional(money({allow: 'zero', currency}));
-  return z
-    .object({
-      incomeMode: profileSchema.shape.incomeMode,
-      income: amount,
-      hoursPerMonth: optional(whole(1, MAX_HOURS_PER_MONTH)),
+  return paySchema(rules, currency)
+    .extend({
       balance: optional(money({allow: 'negative', currency})),
       fixedMonthlyOut: amount,
       payday: optional(whole(1, LAST_PAYDAY)),
@@ -52,6 +56,7 @@ const typedValues = (profile: Profile, format: Format) => ({
 
 /** The profile as it is being typed, for onboarding and for Settings. */
 export function useProfileForm(onSubmit: (draft: ProfileDraft) => unknown) {
+  const {t} = useTranslation();
   const saved = useAppSelector(selectProfile);
   const language = useAppSelector(selectLanguage);
   const region = useAppSelector(state => state.session.region);
@@ -69,10 +74,16 @@ export function useProfileForm(onSubmit: (draft: ProfileDraft) => unknown) {
     onSubmit,
   });
   const {values} = form;
+  const payParser = useMemo(
+    () => paySchema(createFieldRules(t, format), currency),
+    [t, format, currency],
+  );
 
   return {
     ...form,
     saved,
+    /** Read on its own, so that a mistake further down does not hide it. */
+    pay: payParser.safeParse(values).data,
     /** In the currency being chosen. */
     format,
     /** What the return and the threshold fall back to when left blank. */

@@ -30,4 +30,12 @@ export default [
       await app.tap(app.t('profile.fields.currency'));
     },
   },
+  {
+    name: 'profile-balance',
+    address: {sample: 'demo', open: 'item/kettle'},
+    async steps(app) {
+      await app.waitHours(8 * 24);
+      await app.tap(app.t('cost.curve.stale'));
+    },
+  },
 ];

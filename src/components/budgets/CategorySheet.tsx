@@ -12,6 +12,7 @@ import {
   type Category,
 } from '../../rules/records';
 import type {FieldRules} from '../../utils/fieldRules';
+import {nextKey} from '../../utils/nextKey';
 import {Chip, Field, MoneyField, Row, TextField} from '../base';
 import {EditorSheet, type EditorActions} from '../settings/EditorSheet';
 import {BadgePicker} from './BadgePicker';
@@ -79,16 +80,24 @@ export function CategorySheet({
               <Chip
                 key={suggestion.name}
                 label={suggestion.name}
-                onPress={() => form.setValues({...values, ...suggestion})}
+                onPress={() => {
+                  form.setValues({...values, ...suggestion});
+                  form.focus('monthlyLimit');
+                }}
               />
             ))}
           </Row>
         </Field>
       )}
-      <TextField label={t('budgets.name')} {...form.field('name')} />
+      <TextField
+        label={t('budgets.name')}
+        {...form.field('name')}
+        {...nextKey(form, 'monthlyLimit')}
+      />
       <MoneyField
         label={t('budgets.category.limit')}
         {...form.field('monthlyLimit')}
+        {...nextKey(form, 'spent')}
       />
       <MoneyField
         optional

@@ -5,6 +5,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {ZERO} from '../../rules/money';
 import type {Goal} from '../../rules/records';
 import type {FieldRules} from '../../utils/fieldRules';
+import {nextKey} from '../../utils/nextKey';
 import {MoneyField, TextField} from '../base';
 import {EditorSheet, type EditorActions} from '../settings/EditorSheet';
 
@@ -48,19 +49,26 @@ export function GoalSheet({goal, onSave, ...actions}: GoalSheetProps) {
         label={t('budgets.name')}
         placeholder={t('budgets.goal.namePlaceholder')}
         {...form.field('name')}
+        {...nextKey(form, 'target')}
       />
-      <MoneyField label={t('budgets.goal.target')} {...form.field('target')} />
+      <MoneyField
+        label={t('budgets.goal.target')}
+        {...form.field('target')}
+        {...nextKey(form, 'saved')}
+      />
       <MoneyField
         optional
         label={t('budgets.goal.saved')}
         placeholder="0"
         {...form.field('saved')}
+        {...nextKey(form, 'monthlyContribution')}
       />
       <MoneyField
         optional
         label={t('budgets.goal.contribution')}
         hint={t('budgets.goal.contributionHint')}
         placeholder="0"
+        onSubmitEditing={form.submit}
         {...form.field('monthlyContribution')}
       />
     </EditorSheet>

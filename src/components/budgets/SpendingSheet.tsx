@@ -7,6 +7,7 @@ import type {Money} from '../../rules/money';
 import type {Category} from '../../rules/records';
 import type {SpentFigure} from '../../store/thunks/spending';
 import type {FieldRules} from '../../utils/fieldRules';
+import {nextKey} from '../../utils/nextKey';
 import {IconBadge, MoneyField, Text} from '../base';
 import {EditorSheet} from '../settings/EditorSheet';
 
@@ -62,6 +63,9 @@ export function SpendingSheet({
           label={name}
           suffix={<IconBadge icon={`${icon}-outline`} tint={tint} size={30} />}
           {...form.field(`figures.${index}.spent`)}
+          {...(index + 1 < categories.length
+            ? nextKey(form, `figures.${index + 1}.spent`)
+            : {onSubmitEditing: form.submit})}
         />
       ))}
     </EditorSheet>

@@ -1,16 +1,10 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ProfileForm} from '../../hooks/useProfileForm';
 import {hourlyRateOf, monthlyIncomeOf} from '../../rules/profile';
 import {BandCard, Figure, Stack, Text} from '../base';
 
-export function HourWorth({form: {output, format}}: {form: ProfileForm}) {
+export function HourWorth({form: {pay, format}}: {form: ProfileForm}) {
   const {t} = useTranslation();
-  // The last valid figures stay up while a field is half typed.
-  const [pay, setPay] = useState(output);
-  if (output && output !== pay) {
-    setPay(output);
-  }
   const rate = pay && hourlyRateOf(pay);
   const monthly = pay && monthlyIncomeOf(pay);
   return (

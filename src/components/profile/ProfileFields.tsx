@@ -4,6 +4,7 @@ import type {ProfileForm} from '../../hooks/useProfileForm';
 import {CURRENCY_CODES} from '../../rules/currencies';
 import {LAST_PAYDAY} from '../../rules/limits';
 import {profileSchema} from '../../rules/records';
+import {nextKey} from '../../utils/nextKey';
 import {
   Card,
   CardHeader,
@@ -62,12 +63,14 @@ export function ProfileFields({form, withThreshold}: ProfileFieldsProps) {
           label={t(`profile.fields.${values.incomeMode}`)}
           hint={t('profile.hints.income')}
           {...field('income')}
+          {...nextKey(form, 'hoursPerMonth')}
         />
         <TextField
           inputMode="numeric"
           label={t('profile.fields.hoursPerMonth')}
           hint={t('profile.hints.hoursPerMonth')}
           {...field('hoursPerMonth')}
+          {...nextKey(form, 'balance')}
         />
       </Card>
 
@@ -89,17 +92,20 @@ export function ProfileFields({form, withThreshold}: ProfileFieldsProps) {
               : t('profile.hints.balance')
           }
           {...field('balance')}
+          {...nextKey(form, 'fixedMonthlyOut')}
         />
         <MoneyField
           label={t('profile.fields.fixedMonthlyOut')}
           hint={t('profile.hints.fixedMonthlyOut')}
           {...field('fixedMonthlyOut')}
+          {...nextKey(form, 'payday')}
         />
         <TextField
           inputMode="numeric"
           label={t('profile.fields.payday')}
           hint={t('profile.hints.payday', {last: LAST_PAYDAY})}
           {...field('payday')}
+          {...nextKey(form, 'everydaySpending')}
         />
         <MoneyField
           optional

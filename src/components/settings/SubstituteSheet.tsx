@@ -4,6 +4,7 @@ import {useForm} from '../../hooks/useForm';
 import {useFormat} from '../../hooks/useFormat';
 import type {Money} from '../../rules/money';
 import type {FieldRules} from '../../utils/fieldRules';
+import {nextKey} from '../../utils/nextKey';
 import {MoneyField, TextField} from '../base';
 import {EditorSheet, type EditorActions} from './EditorSheet';
 
@@ -44,6 +45,7 @@ export function SubstituteSheet({
         label={t('substitutes.name')}
         placeholder={t('substitutes.namePlaceholder')}
         {...form.field('name')}
+        {...nextKey(form, 'unitPrice')}
       />
       <MoneyField
         label={t('substitutes.unitPrice')}

@@ -26,7 +26,7 @@ export const budgets = {
   spending: {
     update: 'Update spending',
     title: 'Spent in {{month}}',
-    intro: 'One running total for each category. A rough figure is enough.',
+    intro: 'One total per category. Rough figures are fine.',
     none: 'Nothing is entered for this month yet, so every budget looks untouched.',
   },
   goal: {
@@ -48,8 +48,8 @@ export const budgets = {
     perMonth: '{{amount}} a month',
     savedAmount: '{{amount}} saved',
     targetAmount: 'target {{amount}}',
-    pace_one: '{{months}} more month at {{amount}} a month',
-    pace_other: '{{months}} more months at {{amount}} a month',
+    pace_one: '{{months}} more month of {{amount}}',
+    pace_other: '{{months}} more months of {{amount}}',
     noPace: 'No monthly contribution yet',
     reached: 'Reached',
   },

@@ -7,7 +7,7 @@ export const profile = {
     step: 'Step {{step}} of {{steps}}',
     cost: {
       title: 'See what it really costs',
-      text: 'In hours of work, your budgets and your goals.',
+      text: 'In hours of work, budgets and goals.',
     },
     wait: {
       title: 'Let it cool off',
@@ -53,8 +53,7 @@ export const profile = {
     balance: 'The money you can spend today.',
     balanceDate: 'Entered on {{date}}.',
     fixedMonthlyOut: 'Rent, loans and bills. Enter 0 if you have none.',
-    payday:
-      'The day of the month, from 1 to {{last}}. If you are paid later, use {{last}}.',
+    payday: 'Day of the month. For any day after {{last}}, use {{last}}.',
     everydaySpending: 'Food, transport and the like.',
     annualReturn: 'What the money might earn if you invested it.',
     largeThreshold:

@@ -7,11 +7,11 @@ export const settings = {
     about: 'About',
   },
   profileNote: 'Income, balance, currency and threshold',
-  substitutesNote: 'The everyday things a price is compared with',
-  budgetsNote: 'Monthly limits and what you are saving for',
+  substitutesNote: 'What else the money could buy',
+  budgetsNote: 'Monthly limits and savings goals',
   pro: {
     title: 'Afterwant Pro',
-    offer: 'Unlock every scenario, or restore a purchase',
+    offer: 'Unlock scenarios, restore purchases',
     active: 'Active. Every scenario is unlocked.',
   },
   notifications: {
