@@ -12,28 +12,28 @@ export const paywall = {
   },
   gives: {
     bonus: {
-      answer: 'A split across goals, savings and wishes, and what remains',
+      answer: 'A split you can adjust, and what remains',
       detail: 'How many days sooner each goal arrives',
-      extra: 'What the saved part grows to in 1, 5 and 10 years',
+      extra: 'What the saved part grows to in 10 years',
     },
     cart: {
-      answer: 'The whole cart beside the three things you want most',
-      detail: 'Discounts, coupon and shipping worked out for both',
+      answer: 'The whole cart beside your three favourites',
+      detail: 'Discounts, coupon and shipping for both',
       extra: 'The hours of work and budget squeeze of each',
     },
     phone: {
-      answer: 'What the new phone costs a year, after trade-in',
+      answer: 'The new phone’s yearly cost, after trade-in',
       detail: 'How that compares with the phone you have',
       extra: 'Whether keeping it one more year is cheaper',
     },
     move: {
       answer: 'What is left each month, before and after',
       detail: 'Rent, commute and living costs side by side',
-      extra: 'How many months the move takes to pay back',
+      extra: 'How long the move takes to pay back',
     },
     car: {
       answer: 'The true monthly cost, with depreciation',
-      detail: 'The cash that leaves each month, with any loan',
+      detail: 'Cash out each month, with any loan',
       extra: 'The hours of work it takes to keep it running',
     },
   },
