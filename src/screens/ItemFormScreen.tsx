@@ -1,6 +1,5 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, type TextInput} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {Button, Notice, Screen, TextField} from '../components/base';
 import {CategoryField} from '../components/itemForm/CategoryField';
 import {CoolingNotice} from '../components/itemForm/CoolingNotice';
@@ -53,10 +52,8 @@ export function ItemFormScreen({
   const {t} = useTranslation();
   const format = useFormat();
   const pinned = useWindowDimensions().fontScale <= LARGEST_PINNED_TEXT;
-  const nameInput = useRef<TextInput>(null);
   const {values, decided, change} = form;
   const {desire, source} = decided ?? values;
-  const name = form.field('name');
   const coolingNotice = cooling && <CoolingNotice {...cooling} />;
 
   function fillPrice(price: Money, keptUri = values.pickedUri) {
@@ -87,7 +84,7 @@ export function ItemFormScreen({
             field={form.field('price')}
             autoFocus={!editing}
             cost={cost}
-            onNext={() => nameInput.current?.focus()}
+            onNext={() => form.focus('name')}
             onReadPhoto={priceScan.start}
           />
           {priceScan.problem && (
@@ -110,11 +107,7 @@ export function ItemFormScreen({
         </>
       )}
       <TextField
-        {...name}
-        ref={input => {
-          nameInput.current = input;
-          name.ref(input);
-        }}
+        {...form.field('name')}
         label={t('itemForm.name')}
         placeholder={t('itemForm.namePlaceholder')}
         enterKeyHint="done"

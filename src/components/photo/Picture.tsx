@@ -37,10 +37,12 @@ export function Picture({uri, fit, size}: PictureProps) {
   );
 }
 
-const useStyles = themedStyles(({tints}) => ({
+const useStyles = themedStyles(({colors, tints}) => ({
   frame: {
     overflow: 'hidden',
     borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.rule,
     backgroundColor: tints.grey.fill,
   },
 }));

@@ -1,6 +1,13 @@
 import type {Decimal} from '../money';
 import {MULTIPLIER, readNumeral} from '../numerals';
-import {COUNT_LABEL, LETTER, MARK, MISREAD_YEN, UNIT} from './vocabulary';
+import {
+  COUNT_LABEL,
+  LETTER,
+  MARK,
+  MISREAD_YEN,
+  MONTH_NAME,
+  UNIT,
+} from './vocabulary';
 
 /** A number that could be a price, with the words on either side of it and its mark. */
 export interface Figure {
@@ -11,9 +18,10 @@ export interface Figure {
   after: string;
 }
 
-// Every repeat in these patterns is bounded, which keeps the time linear in the text.
+// Every repeat that could backtrack is bounded, which keeps the time linear in the text.
 const DIGITS = "\\d{1,9}(?:[.,']\\d{1,9}){0,4}";
 const START = "(?<!\\d[.,']?)";
+const UNMARKED_START = `(?=\\d)${START}(?<!${MARK} ?)`;
 const CONTEXT = 24;
 
 const NOT_PRICES = new RegExp(
@@ -26,13 +34,15 @@ const NOT_PRICES = new RegExp(
     `${START}\\d{1,4}/\\d\\d?(?:/\\d{1,4})?(?![\\d.,]|${LETTER})(?<!${MARK} ?[\\d/]{1,12})`,
     `${START}\\d{1,4}\\.\\d\\d?\\.\\d{1,4}(?!\\d)`,
     `${START}\\d\\d?(?::\\d\\d){1,2}(?!\\d)`,
+    `${UNMARKED_START}\\d\\d? ${MONTH_NAME}(?:,? 20\\d\\d)?`,
+    `${MONTH_NAME}(?: \\d\\d?)?(?:,? 20\\d\\d)?(?![.,]?\\d)`,
     // Discount thresholds, such as 满300减50
     `[满滿减減] ?¥?${DIGITS}`,
     // Ratings, counts and measures
     `${START}\\d(?:[.,]\\d)?(?: out of |/)(?:5|10)(?!\\d)`,
     '\\(\\d{1,6}(?:,\\d{3}){0,2}\\+?\\)',
     `${COUNT_LABEL}[: (]{0,3}${DIGITS}${MULTIPLIER}?`,
-    `${START}(?=\\d)(?<!${MARK} ?)(?:\\d{1,3}-)?${DIGITS}${MULTIPLIER}?k?\\+? ?${UNIT}`,
+    `${UNMARKED_START}(?:\\d{1,3}-)?${DIGITS}${MULTIPLIER}?k?\\+? ?${UNIT}`,
     `${START}${DIGITS} ?%`,
     '\\^\\d',
   ].join('|'),

@@ -1,5 +1,11 @@
 import {foldNumerals} from '../numerals';
-import {FORMER_PRICE, MARK, PRICE_LABEL, PRICE_TO_PAY} from './vocabulary';
+import {
+  FORMER_PRICE,
+  MARK,
+  PRICE_LABEL,
+  PRICE_TO_PAY,
+  UNIT,
+} from './vocabulary';
 
 export interface TextLine {
   text: string;
@@ -14,6 +20,14 @@ const STARTS_WITH_FIGURE = new RegExp(`^(?:${MARK}(?: ?\\d|$)|\\d)`);
 const ENDS_WITH_WHOLE_PRICE = new RegExp(`${MARK} ?\\d{1,4}(?:,\\d{3})?$`);
 /** Pieces are short. Not joining past this also keeps the work linear. */
 const LONGEST_PIECE = 32;
+
+// In ¥299，128GB the comma is punctuation, though in ¥1，299 it is grouping.
+const PAUSE_BEFORE_MEASURE = new RegExp(`[，。、](?=\\d{1,9}${UNIT})`, 'g');
+
+const fold = (text: string) =>
+  foldNumerals(text.toLowerCase().replace(PAUSE_BEFORE_MEASURE, ' '))
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** Raised cents are smaller than the figure they follow. */
 const isSmaller = (line: TextLine, than: TextLine) =>
@@ -40,7 +54,7 @@ function joint(line: TextLine, next: TextLine): string | undefined {
 export function tidyLines(lines: readonly TextLine[]): TextLine[] {
   const folded = lines
     .map(({text, height}) => ({
-      text: foldNumerals(text).toLowerCase().replace(/\s+/g, ' ').trim(),
+      text: fold(text),
       height,
     }))
     .filter(({text}) => text);

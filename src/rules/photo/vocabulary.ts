@@ -56,7 +56,7 @@ export const UNIT = anyOf(
   '[kmgt]b [km]?g m?l cl oz lbs? [kcm]?m inch(?:es)? mah k?w v [kmg]?hz mp',
   'x pcs? pieces? packs? pairs? items? stars? reviews? ratings? sold bought left',
   'days? hours? hrs? mins? months? years? [ap]m',
-  '[折期件个個只条双包袋盒瓶罐片台张人次天年月日号岁寸克斤升米码](?![邮后均])',
+  '[折期件个個只条双包袋盒瓶罐片台张人次天年月日号岁寸克斤升米码](?![邮后均销供货猫])',
   '毫升 毫安 英寸 公斤 千克 厘米 小时 分钟? 评价 好评 评论 已售',
 );
 
@@ -64,4 +64,9 @@ export const UNIT = anyOf(
 export const COUNT_LABEL = anyOf(
   '已售 已拼 已抢 月销量? 销量 库存 仅剩 评价 评论 评分 货号 型号 编号 条码 尺码 电话 双',
   'sku model size qty quantity tel upc ean isbn rated item\\sno\\.? #',
+);
+
+export const MONTH_NAME = anyOf(
+  'january february march april may june july august september october november december',
+  '(?:jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\\.?',
 );
