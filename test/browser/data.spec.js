@@ -28,6 +28,14 @@ test('a backup brings everything back after Delete all data', async ({app}) => {
   await expect(app.button('Back up now')).toBeHidden();
   await chooseBackup(app, {...file, buffer: file.buffer.subarray(0, 500)});
   await expect(app.text(/cut off.*Nothing was changed/)).toBeVisible();
+
+  await app.page.evaluate(() => window.device.storage.full.set(true));
+  await chooseBackup(app, file);
+  await app.tap('Restore this backup');
+  await expect(app.text(/free space.*Nothing was changed/)).toBeVisible();
+
+  await app.restart();
+  await app.tap('Restore a backup');
   await chooseBackup(app, file);
   await expect(app.page.getByRole('dialog')).toContainText('Items50');
   await app.tap('Restore this backup');

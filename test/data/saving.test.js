@@ -24,6 +24,8 @@ const CHOICES = {
 };
 
 const bytesIn = rows => Buffer.byteLength(Object.values(rows).join(''));
+const largestIn = rows =>
+  Math.max(...Object.values(rows).map(row => Buffer.byteLength(row)));
 const openItems = app => itemsOf(app.state()).filter(isOpen);
 
 async function startSaved(options) {
@@ -74,11 +76,19 @@ describe('rows', () => {
       note: '注'.repeat(1000),
     });
     await replaceStoredData(storage, {...freshData, ...data});
-    const sizes = Object.values(await rowsOf({storage})).map(row =>
-      Buffer.byteLength(row),
-    );
-    expect(Math.max(...sizes)).toBeLessThan(200_000);
+    expect(largestIn(await rowsOf({storage}))).toBeLessThan(200_000);
     expect(itemsOf(await storedOn({storage}))).toHaveLength(5000);
+  });
+
+  test('no row nears 2 MB with thousands of scenario runs', async () => {
+    const {device, state, close} = await startStore({sample: 'extreme'});
+    close();
+    const scenarioRuns = Array(800).fill(state().scenarioRuns).flat();
+    await replaceStoredData(device.storage, {...freshData, scenarioRuns});
+    const rows = await rowsOf(device);
+    expect(bytesIn(rows)).toBeGreaterThan(2_500_000);
+    expect(largestIn(rows)).toBeLessThan(200_000);
+    expect((await storedOn(device)).scenarioRuns).toHaveLength(4000);
   });
 
   test('any run of edits to a list of many pages loads in the same order', async () => {

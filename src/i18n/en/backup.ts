@@ -10,7 +10,7 @@ export const backup = {
     lead: 'On your old phone, make a backup in Afterwant’s Settings and send the file to this one. Then choose it here.',
   },
   purchases:
-    'Pro and scenario packs are not in a backup. They stay with your App Store or Google Play account.',
+    'Pro and scenario packs are not in a backup. They stay with your store account.',
   limits:
     'A backup holds up to {{items}} items, and {{gigabytes}} GB with photos.',
   contents: {

@@ -11,8 +11,7 @@ export const backup: typeof en.backup = {
     headline: '欢迎回来',
     lead: '先在旧手机的 Afterwant 设置里备份，把文件发到这台手机，再在这里选择它。',
   },
-  purchases:
-    '备份不含 Pro 和场景包，它们跟随你的 App Store 或 Google Play 账号。',
+  purchases: '备份不含 Pro 和场景包，它们跟随你的应用商店账号。',
   limits: '一份备份最多 {{items}} 件物品，含照片不超过 {{gigabytes}} GB。',
   contents: {
     items: '物品',
