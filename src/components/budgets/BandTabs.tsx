@@ -29,7 +29,7 @@ export function BandTabs<Value extends string>({
               variant="label"
               align="center"
               weight={selected ? 'semibold' : 'medium'}
-              color={selected ? 'link' : 'onBand'}>
+              color={selected ? 'band' : 'onBand'}>
               {tab.label}
             </Text>
           </Touchable>
@@ -46,5 +46,5 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.bandCard,
   },
   tab: {padding: space.xs, borderRadius: radius.field},
-  selected: {backgroundColor: colors.card},
+  selected: {backgroundColor: colors.onBand},
 }));

@@ -17,7 +17,7 @@ export const profile = {
       title: 'Decide with a clear head',
       text: 'Buy it, or give it up and see what you kept.',
     },
-    private: 'No account. Everything stays on this device.',
+    private: 'No account. It all stays on this device.',
     restore: 'Restore a backup',
     numbers: 'Your numbers',
     intro:

@@ -19,7 +19,7 @@ export const profile: typeof en.profile = {
     intro: '填个大概就行，没填的以后可以在设置里补上。',
   },
   worth: {
-    title: '你的一小时值',
+    title: '你的时薪',
     unknown: '填写收入和工时后显示',
     month: '每月工作 {{hours}} 小时，收入 {{amount}}',
     needsHours: '填写工时后可算出月收入',
