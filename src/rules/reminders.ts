@@ -2,7 +2,7 @@ import type {Timestamp} from './calendar';
 import type {BoughtItem, OpenItem} from './records';
 
 /** Android holds 50 pending notifications, iOS 64. */
-export const MAX_REMINDERS = 50;
+const MAX_REMINDERS = 50;
 
 export interface PlannedReminder {
   kind: 'revisit' | 'regret';

@@ -23,6 +23,9 @@ import {layout} from '../styles';
 
 const TILES = 3;
 
+/** A long figure moves its tile to the next line before it would shrink past reading. */
+const roomFor = (figure: string) => 24 + figure.length * 8;
+
 function KeyCosts({
   cost: {work, squeeze, goals, savings, substitutes},
 }: {
@@ -34,21 +37,17 @@ function KeyCosts({
     ...(work
       ? [{label: t('revisit.work'), value: format.hours(work.hours)}]
       : []),
-    ...squeeze.own
-      .filter(isOverrun)
-      .map(({overrun}) => ({
-        label: t('revisit.overBudget'),
-        value: format.money(overrun),
-      })),
+    ...squeeze.own.filter(isOverrun).map(({overrun}) => ({
+      label: t('revisit.overBudget'),
+      value: format.money(overrun),
+    })),
     ...goals.flatMap(({goal, days}) =>
       days ? {label: goal.name, value: `+${format.days(days)}`} : [],
     ),
-    ...savings
-      .slice(-1)
-      .map(({years, value}) => ({
-        label: t('revisit.invested', {years}),
-        value: format.money(value),
-      })),
+    ...savings.slice(-1).map(({years, value}) => ({
+      label: t('revisit.invested', {years}),
+      value: format.money(value),
+    })),
     ...substitutes
       .filter(({count}) => count > 0)
       .slice(0, 1)
@@ -58,9 +57,15 @@ function KeyCosts({
       })),
   ];
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       {tiles.slice(0, TILES).map((tile, index) => (
-        <StatTile key={index} {...tile} />
+        <Row
+          key={index}
+          fill
+          align="stretch"
+          style={{minWidth: roomFor(tile.value)}}>
+          <StatTile {...tile} />
+        </Row>
       ))}
     </Row>
   );

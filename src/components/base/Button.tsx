@@ -99,7 +99,7 @@ const useStyles = themedStyles(({colors, tints}) => ({
   primary: {backgroundColor: colors.primaryFill},
   good: {backgroundColor: colors.goodFill},
   danger: {backgroundColor: colors.dangerFill},
-  band: {backgroundColor: colors.bandCard},
+  band: {marginRight: space.sm, backgroundColor: colors.bandCard},
   soft: {backgroundColor: tints.indigo.fill},
   outline: {
     backgroundColor: colors.card,

@@ -24,7 +24,10 @@ export function Screen({children, hero, footer, list, ...bar}: ScreenProps) {
       {list ? (
         children
       ) : (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={layout.fill}>
           {hero ? <Hero>{hero}</Hero> : null}
           <View
             style={[
@@ -38,8 +41,17 @@ export function Screen({children, hero, footer, list, ...bar}: ScreenProps) {
       )}
       {footer ? (
         <View
-          style={[styles.footer, {paddingBottom: Math.max(bottom, space.md)}]}>
-          <View style={[layout.column, styles.footerContent]}>{footer}</View>
+          style={[
+            styles.footer,
+            {paddingBottom: Math.max(0, bottom - space.md)},
+          ]}>
+          {/* With large text and the keyboard open, a footer can outgrow its room. */}
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.column, styles.footerContent]}>
+            {footer}
+          </ScrollView>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -50,10 +62,10 @@ const useStyles = themedStyles(({colors}) => ({
   page: {flex: 1, backgroundColor: colors.page},
   content: {paddingTop: space.lg, gap: space.md},
   footer: {
-    paddingTop: space.md,
+    flexShrink: 1,
     borderTopWidth: 1,
     borderTopColor: colors.rule,
     backgroundColor: colors.card,
   },
-  footerContent: {gap: space.sm},
+  footerContent: {gap: space.sm, paddingVertical: space.md},
 }));

@@ -4,7 +4,7 @@ export const CHART_HEIGHT = 176;
 const MARGIN = {top: 10, right: 10, bottom: 24, left: 48};
 
 /** Round values, about three steps apart, that cover `low` to `high`. */
-export function axisTicks(low: number, high: number): number[] {
+function axisTicks(low: number, high: number): number[] {
   const rough = Math.max(high - low, 3) / 4;
   const power = 10 ** Math.floor(Math.log10(rough));
   const step =

@@ -10,7 +10,7 @@ import {selectThisMonth, selectToday} from './session';
 export const selectProfile = (state: RootState) => state.profile;
 export const selectCategories = (state: RootState) => state.categories;
 export const selectGoals = (state: RootState) => state.goals;
-export const selectSubstitutes = (state: RootState) => state.substitutes;
+const selectSubstitutes = (state: RootState) => state.substitutes;
 export const selectCategory = (state: RootState, id?: string) =>
   state.categories.find(category => category.id === id);
 export const selectWage = createSelector([selectProfile], wageOf);
