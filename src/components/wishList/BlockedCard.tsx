@@ -26,6 +26,21 @@ function RisingTotal({
   );
 }
 
+function Fact({label, value}: {label: string; value?: string}) {
+  return (
+    <Row spread wrap style={styles.fact}>
+      <Text variant="small" color="onBand" style={layout.shrink}>
+        {label}
+      </Text>
+      {value ? (
+        <Text variant="small" color="onBand" style={layout.shrink}>
+          {value}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
 export function BlockedCard({
   total,
   count,
@@ -38,33 +53,27 @@ export function BlockedCard({
   return (
     <BandCard accessible>
       <Stack gap="none">
-        <Row spread wrap style={styles.line}>
-          <Text variant="overline" color="onBand" style={layout.shrink}>
-            {t('wishList.blockedThisMonth')}
-          </Text>
-          {allTime !== total && (
-            <Text variant="caption" color="onBand" style={layout.shrink}>
-              {t('wishList.allTime', {amount: format.money(allTime)})}
-            </Text>
-          )}
-        </Row>
+        <Text variant="overline" color="onBand">
+          {t('wishList.blockedThisMonth')}
+        </Text>
         <RisingTotal total={total} inView={inView} />
       </Stack>
       <Divider onBand />
-      <Row spread wrap style={styles.line}>
-        <Text variant="small" color="onBand" style={layout.shrink}>
-          {count > 0
-            ? t('wishList.givenUp', {count, number: format.number(count)})
-            : t('wishList.noneGivenUp')}
-        </Text>
-        {hours && (
-          <Text variant="small" color="onBand" style={layout.shrink}>
-            {t('wishList.ofWork', {hours: format.hours(hours)})}
-          </Text>
+      <Stack gap="xs">
+        <Fact
+          label={
+            count > 0
+              ? t('wishList.givenUp', {count, number: format.number(count)})
+              : t('wishList.noneGivenUp')
+          }
+          value={hours && t('wishList.ofWork', {hours: format.hours(hours)})}
+        />
+        {allTime !== total && (
+          <Fact label={t('wishList.allTime')} value={format.money(allTime)} />
         )}
-      </Row>
+      </Stack>
     </BandCard>
   );
 }
 
-const styles = StyleSheet.create({line: {rowGap: 0}});
+const styles = StyleSheet.create({fact: {rowGap: 0}});

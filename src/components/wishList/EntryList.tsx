@@ -15,7 +15,7 @@ import {EmptyState, SectionHeader} from '../base';
 import {ADD_BUTTON_CLEARANCE} from './AddButton';
 import {MonthRow} from './MonthRow';
 import {NoMatches} from './SearchField';
-import type {OpenRow} from './SwipeActions';
+import {closeRow, type OpenRow} from './SwipeActions';
 import {WishRow} from './WishRow';
 
 export interface EntryListProps {
@@ -129,7 +129,7 @@ export const EntryList = memo(function Entries({
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => {
         Keyboard.dismiss();
-        openRow.current?.close();
+        closeRow(openRow);
       }}
       contentContainerStyle={{paddingBottom: bottom + ADD_BUTTON_CLEARANCE}}
       ListHeaderComponent={

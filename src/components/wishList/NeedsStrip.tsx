@@ -84,8 +84,7 @@ export function NeedsStrip({
       case 'spending':
         return t('wishList.needs.spending');
       default:
-        return t(`wishList.needs.${need.kind}`, {
-          count: need.count,
+        return t(`wishList.needs.${need.kind}${need.count > 1 ? 'Many' : ''}`, {
           number: format.number(need.count),
           name: shortName(need.item.name),
         });

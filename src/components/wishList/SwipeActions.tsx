@@ -1,7 +1,8 @@
+import {useRecyclingState} from '@shopify/flash-list';
 import {
   useEffect,
   useRef,
-  useState,
+  useCallback,
   type ReactNode,
   type RefObject,
 } from 'react';
@@ -24,7 +25,9 @@ const ICONS: Record<RowAction, IconName> = {
 };
 
 /** Shared by a list's rows, so that opening one closes the last. */
-export type OpenRow = RefObject<SwipeableMethods | null>;
+export type OpenRow = RefObject<RefObject<SwipeableMethods | null> | null>;
+
+export const closeRow = (openRow: OpenRow) => openRow.current?.current?.close();
 
 interface SwipeActionsProps {
   /** What the row shows. The list reuses rows, and a reused one starts closed. */
@@ -45,23 +48,23 @@ export function SwipeActions({
   const {t} = useTranslation();
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState<unknown>();
-  const revealed = swiped === subject;
+  const [revealed, setRevealed] = useRecyclingState(false, [subject]);
 
   useEffect(() => {
-    if (swiped && !revealed) {
+    if (openRow.current === row) {
       row.current?.reset();
-      setSwiped(undefined);
     }
-  }, [swiped, revealed]);
+  }, [subject, openRow]);
 
-  function reveal() {
-    if (openRow.current !== row.current) {
-      openRow.current?.close();
+  // New callbacks would make Swipeable set its gestures up again each time the row is reused.
+  const conceal = useCallback(() => setRevealed(false), [setRevealed]);
+  const reveal = useCallback(() => {
+    if (openRow.current !== row) {
+      closeRow(openRow);
     }
-    openRow.current = row.current;
-    setSwiped(subject);
-  }
+    openRow.current = row;
+    setRevealed(true);
+  }, [openRow, setRevealed]);
 
   // The buttons exist only while they can be seen, which keeps rows light and screen readers clear of them.
   const renderActions = () => (
@@ -105,7 +108,7 @@ export function SwipeActions({
       dragOffsetFromLeft={revealed ? undefined : COLUMN_WIDTH}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={reveal}
-      onSwipeableClose={() => setSwiped(undefined)}
+      onSwipeableClose={conceal}
       containerStyle={styles.frame}>
       {children}
     </Swipeable>

@@ -5,7 +5,7 @@ import type {Item} from '../../rules/records';
 import {actionsFor, type RowAction} from '../../rules/wishList/actions';
 import {useFormat} from '../../hooks/useFormat';
 import {radius, space, themedStyles} from '../../styles';
-import {SwipeActions, type OpenRow} from './SwipeActions';
+import {closeRow, SwipeActions, type OpenRow} from './SwipeActions';
 import {useWishLabel, WishSummary, type WishSummaryProps} from './WishSummary';
 
 interface WishRowProps extends WishSummaryProps {
@@ -53,7 +53,7 @@ export const WishRow = memo(function SwipeableWish({
           }
         }}
         onPress={() => {
-          openRow.current?.close();
+          closeRow(openRow);
           onOpen(item);
         }}
         style={({pressed}) => [styles.row, pressed && styles.pressed]}>

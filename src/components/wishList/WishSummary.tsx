@@ -37,7 +37,7 @@ export function WishSummary({item, wage, today}: WishSummaryProps) {
       <ItemBadge item={item} />
       <Stack fill gap="xs">
         <Row spread wrap align="flex-start" style={styles.line}>
-          <Text numberOfLines={2} style={styles.name}>
+          <Text numberOfLines={3} style={styles.name}>
             {item.name}
           </Text>
           <Text style={layout.shrink}>{format.money(item.price)}</Text>
@@ -64,6 +64,6 @@ export function WishSummary({item, wage, today}: WishSummaryProps) {
 
 const styles = StyleSheet.create({
   line: {minHeight: 22, rowGap: 2, alignContent: 'center'},
-  name: {flexGrow: 1, flexBasis: '50%'},
+  name: {flexGrow: 1, flexBasis: '52%'},
   hours: {marginLeft: 'auto'},
 });

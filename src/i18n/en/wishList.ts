@@ -1,6 +1,6 @@
 export const wishList = {
   blockedThisMonth: 'Blocked this month',
-  allTime: 'All time {{amount}}',
+  allTime: 'All time',
   noneGivenUp: 'What you give up adds up here',
   givenUp_one: '{{number}} thing given up',
   givenUp_other: '{{number}} things given up',
@@ -28,10 +28,10 @@ export const wishList = {
     desire: 'Highest desire',
   },
   needs: {
-    cooled_one: 'Still want {{name}}? The wait is over.',
-    cooled_other: 'Still want {{name}}? {{number}} wishes have cooled off.',
-    regret_one: 'You bought {{name}}. How does it feel now?',
-    regret_other: 'Look back on {{number}} purchases, starting with {{name}}.',
+    cooled: 'Still want {{name}}? The wait is over.',
+    cooledMany: 'Still want {{name}}? {{number}} wishes have cooled off.',
+    regret: 'You bought {{name}}. How does it feel now?',
+    regretMany: 'Look back on {{number}} purchases, starting with {{name}}.',
     balance: 'Your balance is from {{date}}. Update it?',
     spending: 'A new month. What have you spent so far?',
     dismissSpending: 'Dismiss for this month',

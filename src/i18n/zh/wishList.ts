@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const wishList: typeof en.wishList = {
   blockedThisMonth: '本月已拦截',
-  allTime: '累计 {{amount}}',
+  allTime: '累计拦截',
   noneGivenUp: '每放弃一件，都会记在这里',
   givenUp_one: '放弃了 {{number}} 件',
   givenUp_other: '放弃了 {{number}} 件',
@@ -29,10 +29,10 @@ export const wishList: typeof en.wishList = {
     desire: '最想要的在前',
   },
   needs: {
-    cooled_one: '冷静期已结束，还想要「{{name}}」吗？',
-    cooled_other: '{{number}} 件心愿已过冷静期，还想要「{{name}}」吗？',
-    regret_one: '买下「{{name}}」后，现在感觉如何？',
-    regret_other: '有 {{number}} 笔购买待回顾，先从「{{name}}」开始吧。',
+    cooled: '冷静期已结束，还想要「{{name}}」吗？',
+    cooledMany: '{{number}} 件心愿已过冷静期，还想要「{{name}}」吗？',
+    regret: '买下「{{name}}」后，现在感觉如何？',
+    regretMany: '有 {{number}} 笔购买待回顾，先从「{{name}}」开始吧。',
     balance: '余额还是 {{date}}填的，更新一下？',
     spending: '新的一个月，目前花了多少？',
     dismissSpending: '本月不再提示',

@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import {decimal, money, sum} from '../money';
+import {sortItems, totalPrice} from './order';
+
+test('a total in whole cents is the decimal total', () => {
+  const price = fc
+    .integer({min: 1, max: 999_999_999})
+    .map(cents => money(decimal(cents).div(100)));
+  fc.assert(
+    fc.property(fc.array(price, {maxLength: 200, size: 'max'}), prices => {
+      expect(totalPrice(prices.map(each => ({price: each}))).toFixed()).toBe(
+        sum(prices).toFixed(),
+      );
+    }),
+  );
+});
+
+test.each([
+  ['newest', ['decided today', 'newer', 'older']],
+  ['price', ['older', 'decided today', 'newer']],
+  ['desire', ['newer', 'older', 'decided today']],
+])('sorted by %s, ties go to the newer item', (order, names) => {
+  const items = [
+    {
+      name: 'older',
+      status: 'cooling',
+      price: '1000.00',
+      desire: 5,
+      createdAt: 2,
+    },
+    {
+      name: 'newer',
+      status: 'cooling',
+      price: '999.99',
+      desire: 5,
+      createdAt: 3,
+    },
+    {
+      name: 'decided today',
+      status: 'blocked',
+      price: '999.99',
+      desire: 1,
+      createdAt: 1,
+      decidedAt: 4,
+    },
+  ];
+  expect(sortItems(items, order).map(({name}) => name)).toEqual(names);
+});
