@@ -9,7 +9,6 @@ import {useAppDispatch, useAppSelector} from './useStore';
 
 const TONES = {
   purchased: undefined,
-  pending: undefined,
   scheduled: undefined,
   restored: undefined,
   nothingToRestore: undefined,
@@ -59,8 +58,11 @@ export function usePurchases() {
     setBusy(undefined);
     if (outcome === 'pending') {
       setAwaited(product);
-    }
-    if (outcome === 'purchased' && product === 'lifetime' && subscriptionId) {
+    } else if (
+      outcome === 'purchased' &&
+      product === 'lifetime' &&
+      subscriptionId
+    ) {
       await urgeToCancel();
     } else {
       announce(outcome);

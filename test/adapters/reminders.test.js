@@ -1,3 +1,5 @@
+import {createDevice} from '../../dev/standIns';
+import {startStore} from '../support/store';
 import {startPhone} from './doubles/notifee';
 
 const NOW = Date.UTC(2027, 0, 7);
@@ -87,6 +89,31 @@ describe.each(['ios', 'android'])('on %s', os => {
       expect(links).toEqual([reminder().link, reminder().link]);
     },
   );
+
+  test('of 70 cooling items with one overdue, the app sets the soonest 50', async () => {
+    jest.useFakeTimers({now: NOW, advanceTimers: true});
+    const items = Array.from({length: 70}, (_, index) => ({
+      id: `item-${index}`,
+      name: 'Lamp',
+      price: '10.00',
+      desire: 5,
+      source: 'ad',
+      status: 'cooling',
+      coolingHours: 24,
+      coolingUntil: NOW + (index - 0.5) * DAY,
+      createdAt: NOW - 2 * DAY,
+      createdOn: '2027-01-05',
+      createdHour: 8,
+    }));
+    const {reminders} = startPhone(os);
+    await startStore(
+      {now: NOW, data: {items: {'2027-01': [...items].reverse()}}},
+      {...createDevice(), reminders: {...reminders, denied: {set() {}}}},
+    );
+    expect(await reminders.pendingIds()).toEqual(
+      items.slice(1, 51).map(({id}) => `revisit:${id}`),
+    );
+  });
 
   test('the tap that launched the app waits for it, and opens once', async () => {
     const earlier = startPhone(os);

@@ -76,13 +76,12 @@ export const paywall = {
     later: 'Later',
   },
   waiting:
-    'It unlocks by itself once the store approves the payment. You can leave this page.',
+    'Waiting for the payment to be approved. It unlocks by itself, so you can leave this page.',
   loading: 'Getting prices from the store',
   unavailableHelp:
     'Check your connection. Anything you have unlocked stays unlocked.',
   outcome: {
     purchased: 'Unlocked. Thank you.',
-    pending: 'Waiting for the payment to be approved.',
     scheduled: 'Your plan changes at the next renewal.',
     refused:
       'The purchase did not go through. Check your payment method in the store.',

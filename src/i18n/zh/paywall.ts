@@ -75,12 +75,11 @@ export const paywall: typeof en.paywall = {
       '购买永久版不会自动结束订阅。如尚未取消，请到应用商店取消，以免再次扣费。',
     later: '稍后',
   },
-  waiting: '商店确认付款后会自动解锁，你可以先离开此页。',
+  waiting: '正在等待付款确认。确认后会自动解锁，你可以先离开此页。',
   loading: '正在从商店获取价格',
   unavailableHelp: '请检查网络。已解锁的内容不受影响。',
   outcome: {
     purchased: '已解锁，感谢支持。',
-    pending: '正在等待付款确认。',
     scheduled: '新方案将在下次续费时生效。',
     refused: '购买未成功，请到应用商店检查付款方式。',
     unavailable: '商店暂不可用，请稍后再试',

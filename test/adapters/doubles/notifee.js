@@ -1,4 +1,5 @@
 const EVENT = 'app.notifee.notification-event';
+const MOST_PENDING = {android: 50, ios: 64};
 const INEXACT_WAKING_ALARM = 1;
 const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
 
@@ -41,8 +42,12 @@ export function startPhone(os, {launchedBy, grants = true} = {}) {
         name: channel.name,
       }),
     isChannelBlocked: async id => channels.get(id)?.blocked === true,
-    createTriggerNotification: async (notification, trigger) =>
-      pending.set(notification.id, {notification, trigger}),
+    async createTriggerNotification(notification, trigger) {
+      // Past the cap a reminder is lost, with no error.
+      if (pending.has(notification.id) || pending.size < MOST_PENDING[os]) {
+        pending.set(notification.id, {notification, trigger});
+      }
+    },
     getTriggerNotificationIds: async () => [...pending.keys()],
     cancelAllNotificationsWithIds: async ids =>
       ids.forEach(id => [pending, shown].forEach(list => list.delete(id))),
