@@ -1,4 +1,5 @@
 import type {Timestamp} from './calendar';
+import {isWaiting} from './cooling';
 import type {BoughtItem, OpenItem} from './records';
 
 /** Android holds 50 pending notifications, iOS 64. */
@@ -16,20 +17,21 @@ export function planReminders(
   unanswered: readonly BoughtItem[],
   now: Timestamp,
 ): PlannedReminder[] {
-  const all: PlannedReminder[] = [
-    ...open.map(item => ({
-      kind: 'revisit' as const,
+  const revisits = open
+    .filter(item => isWaiting(item, now))
+    .map((item): PlannedReminder => ({
+      kind: 'revisit',
       item,
-      at: item.coolingUntil ?? 0,
-    })),
-    ...unanswered.map(item => ({
-      kind: 'regret' as const,
+      at: item.coolingUntil ?? now,
+    }));
+  const regrets = unanswered
+    .filter(({regretDueAt}) => regretDueAt > now)
+    .map((item): PlannedReminder => ({
+      kind: 'regret',
       item,
       at: item.regretDueAt,
-    })),
-  ];
-  return all
-    .filter(({at}) => at > now)
+    }));
+  return [...revisits, ...regrets]
     .sort((a, b) => a.at - b.at)
     .slice(0, MAX_REMINDERS);
 }

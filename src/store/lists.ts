@@ -18,3 +18,11 @@ export function without<T extends Identified>(
 ): T[] {
   return list.filter(record => record.id !== id);
 }
+
+export const sameRecords = (
+  one: readonly object[],
+  other: readonly object[] | undefined,
+) =>
+  one === other ||
+  (one.length === other?.length &&
+    one.every((record, index) => record === other[index]));

@@ -1,5 +1,5 @@
-import {shallowEqual} from 'react-redux';
-import {planReminders} from '../../rules/reminders';
+import type {TFunction} from 'i18next';
+import {planReminders, type PlannedReminder} from '../../rules/reminders';
 import {LINK_PREFIX} from '../../services/links';
 import type {Reminder} from '../../services/reminders';
 import {appOpened} from '../events';
@@ -22,23 +22,18 @@ const inputs = [
   (state: RootState) => state.settings.notificationsOn,
 ];
 
-function wantedReminders(state: RootState, now: number): Reminder[] {
-  const t = selectTranslator(state);
-  const planned = state.settings.notificationsOn
-    ? planReminders(
-        selectOpenItems(state),
-        selectUnansweredPurchases(state),
-        now,
-      )
-    : [];
-  return planned.map(({kind, item, at}) => ({
-    id: `${kind}:${item.id}`,
+const idOf = ({kind, item}: PlannedReminder) => `${kind}:${item.id}`;
+
+function worded(planned: PlannedReminder, t: TFunction): Reminder {
+  const {kind, item, at} = planned;
+  return {
+    id: idOf(planned),
     at,
     title: t(`reminders.${kind}.title`),
     body: t(`reminders.${kind}.body`, {name: item.name}),
     channelName: t('reminders.channel'),
     link: `${LINK_PREFIX}${kind}/${item.id}`,
-  }));
+  };
 }
 
 export const syncReminders: Listener = ({
@@ -47,8 +42,17 @@ export const syncReminders: Listener = ({
   getState,
   services: {reminders, clock},
 }) => {
-  const scheduled = new Map<string, Reminder>();
-  const wantedNow = () => wantedReminders(getState(), clock.now());
+  const scheduled = new Map<string, string>();
+  const contentOf = ({at, item}: PlannedReminder) =>
+    `${selectLanguage(getState())} ${at} ${item.name}`;
+  const wantedNow = (state = getState()) =>
+    state.settings.notificationsOn
+      ? planReminders(
+          selectOpenItems(state),
+          selectUnansweredPurchases(state),
+          clock.now(),
+        )
+      : [];
   const hasAsked = () => getState().device.askedForNotifications;
 
   async function isAllowed() {
@@ -61,9 +65,10 @@ export const syncReminders: Listener = ({
     return allowed;
   }
 
-  async function schedule(reminder: Reminder) {
-    await reminders.schedule(reminder);
-    scheduled.set(reminder.id, reminder);
+  async function schedule(planned: PlannedReminder) {
+    const content = contentOf(planned);
+    await reminders.schedule(worded(planned, selectTranslator(getState())));
+    scheduled.set(idOf(planned), content);
   }
 
   const sync = oneAtATime(async () => {
@@ -72,13 +77,12 @@ export const syncReminders: Listener = ({
     }
     const pending = await reminders.pendingIds();
     const wanted = wantedNow();
-    await reminders.cancel(
-      pending.filter(id => !wanted.some(reminder => reminder.id === id)),
-    );
+    const wantedIds = wanted.map(idOf);
+    await reminders.cancel(pending.filter(id => !wantedIds.includes(id)));
     const changed = wanted.filter(
-      reminder =>
-        !pending.includes(reminder.id) ||
-        !shallowEqual(reminder, scheduled.get(reminder.id)),
+      planned =>
+        !pending.includes(idOf(planned)) ||
+        scheduled.get(idOf(planned)) !== contentOf(planned),
     );
     // One that falls due in this very moment is refused, which must not cost the others.
     await Promise.allSettled(changed.map(schedule));

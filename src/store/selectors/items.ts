@@ -1,5 +1,4 @@
 import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
 import type {Month} from '../../rules/calendar';
 import {sum, type Decimal} from '../../rules/money';
 import {
@@ -10,6 +9,7 @@ import {
   type OpenItem,
 } from '../../rules/records';
 import {findItem} from '../itemsByMonth';
+import {sameRecords} from '../lists';
 import type {RootState} from '../types';
 import {selectThisMonth} from './session';
 
@@ -41,7 +41,7 @@ export const summariseMonth = weakMapMemoize(
 const NO_ITEMS: Item[] = [];
 const keepEqualList = {
   memoize: lruMemoize,
-  memoizeOptions: {resultEqualityCheck: shallowEqual},
+  memoizeOptions: {resultEqualityCheck: sameRecords},
 };
 
 export const selectItemsByMonth = (state: RootState) => state.items;
