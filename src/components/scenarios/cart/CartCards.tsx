@@ -15,13 +15,7 @@ interface OptionsProps {
 }
 
 const asSqueezeLine = (line: CartOption['squeeze'][number]) => ({
-  category: {
-    id: line.categoryId,
-    name: line.name,
-    monthlyLimit: line.limit,
-    icon: 'cart',
-    tint: 'amber',
-  } as const,
+  category: {name: line.name, monthlyLimit: line.limit},
   spent: line.spent,
   charge: decimal(line.charge),
   overrun: decimal(line.overrun),

@@ -1,17 +1,18 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../../hooks/useFormat';
 import type {CartLine} from '../../../rules/records';
 import {lineTotal, subtotalOf} from '../../../rules/scenarios/cart';
 import {upsert, without} from '../../../store/lists';
-import {layout, space} from '../../../styles';
+import {layout, MAX_FONT_SCALE, space} from '../../../styles';
 import {
   EmptyState,
   FieldError,
   Hero,
   MoneyField,
+  Row,
   SectionHeader,
   Stack,
   TouchableCard,
@@ -26,14 +27,13 @@ import {cartSchema, cartValues} from './cartFields';
 import {CartLineRow} from './CartLineRow';
 import {CartLineSheet} from './CartLineSheet';
 
-const TERMS = [
-  'every',
-  'off',
-  'coupon',
-  'couponFrom',
-  'shipping',
-  'freeShippingFrom',
+const TERM_PAIRS = [
+  ['every', 'off'],
+  ['coupon', 'couponFrom'],
+  ['shipping', 'freeShippingFrom'],
 ] as const;
+
+const TERM_WIDTH = 118;
 
 export function CartForm({
   run,
@@ -45,6 +45,7 @@ export function CartForm({
   const {t} = useTranslation();
   const format = useFormat();
   const form = useScenarioForm(cartSchema, cartValues(run, format), onSubmit);
+  const {fontScale} = useWindowDimensions();
   const [editing, setEditing] = useState<CartLine>();
   const {lines} = form.values;
   const subtotal = useMemo(() => subtotalOf(lines), [lines]);
@@ -74,14 +75,26 @@ export function CartForm({
         <FoldedFields
           label={t('scenarios.cart.more')}
           form={form}
-          names={TERMS}>
-          {TERMS.map(name => (
-            <MoneyField
-              key={name}
-              optional
-              label={t(`scenarios.cart.fields.${name}`)}
-              {...form.field(name)}
-            />
+          names={TERM_PAIRS.flat()}>
+          {TERM_PAIRS.map(pair => (
+            <Row key={pair[0]} wrap gap="md" align="flex-start">
+              {pair.map(name => (
+                <View
+                  key={name}
+                  style={[
+                    layout.fill,
+                    {
+                      minWidth:
+                        TERM_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+                    },
+                  ]}>
+                  <MoneyField
+                    label={t(`scenarios.cart.fields.${name}`)}
+                    {...form.field(name)}
+                  />
+                </View>
+              ))}
+            </Row>
           ))}
         </FoldedFields>
         <SectionHeader

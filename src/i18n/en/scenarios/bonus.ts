@@ -34,7 +34,7 @@ export const bonus = {
   sooner: '{{days}} sooner',
   completes: 'Reaches the target',
   growth: 'Your savings grow',
-  buysNothing: 'Nothing is bought here. Each wish keeps its own cooling-off.',
+  buysNothing: 'Nothing is bought here, and no wait is cut short.',
   apply: 'Apply to goals',
   appliedToast: 'Added to your goals.',
   applied: '{{amount}} was added to your goals on {{date}}.',

@@ -4,7 +4,7 @@ export const cart: typeof en.scenarios.cart = {
   title: '大促购物车',
   blurb: '全都买，还是只买最想要的 3 件？',
   intro: '把想买的放进来，逐件打分。只买最想要的 3 件时，优惠会重新计算。',
-  more: '优惠与运费',
+  more: '优惠与运费（选填）',
   fields: {
     every: '每满',
     off: '立减',
