@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {shiftMonth, type Month} from '../../rules/calendar';
 import {yearOf} from '../../rules/report/years';
@@ -28,12 +28,14 @@ export function MonthSwitcher({
   const name = format.month(month);
   return (
     <Row gap="none" style={styles.switcher}>
-      <IconButton
-        icon="chevron-back"
-        size={16}
-        label={t('report.month.previous')}
-        onPress={() => onChange(shiftMonth(month, -1))}
-      />
+      <View style={styles.overName}>
+        <IconButton
+          icon="chevron-back"
+          size={16}
+          label={t('report.month.previous')}
+          onPress={() => onChange(shiftMonth(month, -1))}
+        />
+      </View>
       <Touchable
         label={t('report.month.showing', {month: name})}
         onPress={onChoose}
@@ -65,5 +67,7 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.bandCard,
   },
   name: {width: 116, marginHorizontal: -space.md},
+  // The name reaches under both arrows, and must not take their touches.
+  overName: {zIndex: 1},
   shortName: {width: 72},
 }));

@@ -16,7 +16,7 @@ export const report: typeof en.report = {
   opensItems: '查看明细',
   empty: {
     title: '本月数据不足。',
-    thisMonth: '买下或放弃心愿单里的任意一件，月报就会开始记录。',
+    thisMonth: '买下或放弃一个心愿，月报就会开始记录。',
     pastMonth: '{{month}}没有购买或放弃的记录。',
     openWishList: '去心愿单看看',
     openMonth: '查看{{month}}',

@@ -39,26 +39,19 @@ export function drawColumnChart(
 
   const shapes = columns.map(({value, figure, label, stressed}, index) => {
     const left = index * step;
-    const centre = left + barWidth / 2;
     const rise =
       value > 0
         ? Math.max(LEAST_HEIGHT, ((baseline - textRow) * value) / highest)
         : EMPTY_HEIGHT;
     const resting = value > 0 ? colors[`${hue}Soft`] : colors.rule;
-    const text = (words: string, x: number, y: number, size: number) =>
-      markup`<text x="${x}" y="${y}" text-anchor="${x === centre ? 'middle' : 'start'}" font-family="${fontFamily}" font-size="${size}" fill="${stressed ? colors.text : colors.secondary}">${words}</text>`;
+    const text = (words: string, y: number, size: number) =>
+      markup`<text x="${left + barWidth / 2}" y="${y}" text-anchor="middle" font-family="${fontFamily}" font-size="${size}" fill="${stressed ? colors.text : colors.secondary}">${words}</text>`;
     return [
       markup`<rect x="${left}" y="${baseline - rise}" width="${barWidth}" height="${rise}" rx="${Math.min(4, rise / 2, barWidth / 3)}" fill="${stressed ? colors[hue] : resting}"/>`,
       value > 0 &&
         figureSize >= SMALLEST_TEXT &&
-        text(figure, centre, baseline - rise - 5, figureSize),
-      label &&
-        text(
-          label,
-          allLabelled || index > 0 ? centre : left,
-          height - 3,
-          labelSize,
-        ),
+        text(figure, baseline - rise - 5, figureSize),
+      label && text(label, height - 3, labelSize),
     ];
   });
   return markup`<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${shapes}</svg>`;

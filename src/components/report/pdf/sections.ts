@@ -15,6 +15,7 @@ import type {
 const {colors} = themes.light;
 const FULL_WIDTH = 706;
 const HALF_WIDTH = 339;
+const ROWS_PER_PAGE = 30;
 const TABLE_COLUMNS = ['date', 'name', 'source', 'outcome', 'price'] as const;
 
 // Bars and the band are SVG, because iOS before 16.4 prints no CSS background.
@@ -130,7 +131,7 @@ export function decisionTable({decided}: ReportView, wording: Wording) {
       markup`<th class="${column}">${t(`report.pdf.columns.${column}`)}</th>`,
   );
   return markup`
-  <section class="whole">
+  <section class="${decided.length <= ROWS_PER_PAGE && 'whole'}">
     <h2>${t('report.pdf.decisions')}</h2>
     <table class="decisions">
       <thead><tr>${headings}</tr></thead>

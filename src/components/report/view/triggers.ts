@@ -6,7 +6,8 @@ import {
 } from '../../../rules/report/triggers';
 import type {ChartView, Column, TriggersView, Wording} from './types';
 
-const HOURS_PER_LABEL = 6;
+/** Far enough from both edges for a centred "9:00 PM". */
+const LABELLED_HOURS = [3, 9, 15, 21];
 
 // A fixed day, on which no zone skipped an hour for daylight saving.
 const hourName = (hour: number, {format}: Wording) =>
@@ -113,7 +114,7 @@ export function describeTriggers(
         columnOf(
           hours,
           hour,
-          hour % HOURS_PER_LABEL === 0 ? hourName(hour, wording) : undefined,
+          LABELLED_HOURS.includes(hour) ? hourName(hour, wording) : undefined,
         ),
       ),
     },
