@@ -2,7 +2,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {MAX_NOTE_LENGTH, MAX_PRICE} from '../rules/limits';
-import type {Money} from '../rules/money';
+import {parseAmount} from '../rules/parseAmount';
 import {isOpen, SOURCES, type Item, type Source} from '../rules/records';
 import {createFieldRules, type FieldRules} from '../utils/fieldRules';
 import {useForm} from './useForm';
@@ -24,13 +24,23 @@ export interface ItemValues {
 
 export type ChangeItemValues = (changes: Partial<ItemValues>) => void;
 
-// A decided price is not read again: it may have cents in a currency that now has none.
-const priceRule = (rules: FieldRules, decided?: Money) =>
-  decided ? z.string().transform(() => decided) : rules.money({max: MAX_PRICE});
+function priceRule(rules: FieldRules, item?: Item) {
+  const newPrice = rules.money({max: MAX_PRICE});
+  if (!item) {
+    return newPrice;
+  }
+  // A locked or unchanged price is not checked again: it may have cents in a currency that now has none.
+  const isChanged = (typed: string) =>
+    isOpen(item) && parseAmount(typed).amount !== item.price;
+  return z
+    .string()
+    .transform(typed => (isChanged(typed) ? typed : undefined))
+    .pipe(newPrice.default(item.price));
+}
 
-const entryRules = (rules: FieldRules, decidedPrice?: Money) =>
+const entryRules = (rules: FieldRules, item?: Item) =>
   z.object({
-    price: priceRule(rules, decidedPrice),
+    price: priceRule(rules, item),
     name: rules.name(),
     categoryId: z.string().optional(),
     desire: z.number(),
@@ -49,7 +59,6 @@ export function useItemForm(
   const {t} = useTranslation();
   const format = useFormat();
   const decided = item && !isOpen(item) ? item : undefined;
-  const decidedPrice = decided?.price;
   const [initialValues] = useState<ItemValues>(() => ({
     price: format.typed(item?.price),
     name: item?.name ?? '',
@@ -61,16 +70,13 @@ export function useItemForm(
     pickedUri: undefined,
   }));
   const {setValues, ...form} = useForm({
-    schema: useCallback(
-      (rules: FieldRules) => entryRules(rules, decidedPrice),
-      [decidedPrice],
-    ),
+    schema: useCallback((rules: FieldRules) => entryRules(rules, item), [item]),
     initialValues,
     onSubmit,
   });
   const priceAlone = useMemo(
-    () => priceRule(createFieldRules(t, format), decidedPrice),
-    [t, format, decidedPrice],
+    () => priceRule(createFieldRules(t, format), item),
+    [t, format, item],
   );
   return {
     ...form,

@@ -1,6 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {Touchable} from '../../src/components/base/Touchable';
+import {blockItem, createItem} from '../../src/rules/items';
+import {defaultProfile} from '../../src/rules/profile';
+import {groupByMonth} from '../../src/store/itemsByMonth';
+import {NOW} from '../support/now';
 import {renderApp} from '../support/renderApp';
 import {settle} from '../support/store';
 
@@ -51,3 +55,31 @@ test('a photo still shows after the document directory has moved', async () => {
   expect(uri).toMatch(/^file:\/\/\/moved\/photos\//);
   expect(device.files.bytesAt(uri)).toEqual(bytes);
 });
+
+test.each([
+  ['an open', item => item],
+  ['a decided', blockItem],
+])(
+  '%s item priced with cents can be renamed after a change to yen',
+  async (_, decide) => {
+    const profile = defaultProfile('JPY');
+    const now = Date.parse(NOW);
+    const draft = {name: 'Mug', price: '12.50', desire: 3, source: 'ad'};
+    const item = decide(
+      createItem(draft, 'mug', profile.largeThreshold, now),
+      profile,
+      now,
+    );
+    await renderApp({
+      sample: 'empty',
+      data: {profile, items: groupByMonth([item])},
+      open: 'item/mug',
+    });
+    await tap('Edit');
+    type('Name', 'Tea mug');
+    await tap('Save');
+    expect(
+      await screen.findByRole('heading', {name: 'Tea mug'}),
+    ).toBeOnTheScreen();
+  },
+);

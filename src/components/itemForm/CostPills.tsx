@@ -4,16 +4,17 @@ import {useFormat} from '../../hooks/useFormat';
 import type {SubstituteCount} from '../../rules/cost/simulation';
 import type {CostPreview} from '../../rules/itemPreview';
 import {Pill, Row} from '../base';
+import {substituteIcon} from '../settings/substituteIcon';
 
 function SubstitutePill({substitute, count}: SubstituteCount) {
   const {t} = useTranslation();
   const format = useFormat();
-  const preset = 'preset' in substitute ? substitute.preset : undefined;
+  const preset = 'preset' in substitute;
   const name = format.substitute(substitute, count || 1);
   return (
     <Pill
       tint="amber"
-      icon={preset === 'coffee' ? 'cafe-outline' : 'swap-horizontal-outline'}
+      icon={substituteIcon(substitute)}
       label={
         count === 0
           ? t(preset ? 'itemForm.underOnePreset' : 'itemForm.underOneOwn', {

@@ -1,12 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PixelRatio, TextInput} from 'react-native';
+import {TextInput} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import type {ItemForm} from '../../hooks/useItemForm';
-import {MAX_FONT_SCALE, themedStyles, typeScale, useTheme} from '../../styles';
-import {Row, Text} from '../base';
+import {themedStyles, typeScale, useTheme} from '../../styles';
+import {Row, Text, useFittedType} from '../base';
 
-const CHARACTER_EMS = 0.6;
+/** Longer text is no price. It scrolls instead of shrinking further. */
+const LONGEST_FITTED = 16;
 
 export interface PriceInputProps {
   field: ReturnType<ItemForm['field']>;
@@ -20,22 +20,18 @@ export function PriceInput({field, autoFocus, onNext}: PriceInputProps) {
   const format = useFormat();
   const styles = useStyles();
   const {colors, scheme} = useTheme();
-  const [width, setWidth] = useState(0);
   const {error, onBlur, ...input} = field;
-  const ems = `${format.symbol} ${input.value}`.length * CHARACTER_EMS;
-  const fontSize = Math.min(
-    typeScale.figure.fontSize *
-      Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
-    width > 0 ? Math.max(width / ems, typeScale.heading.fontSize) : Infinity,
+  const {onLayout, size} = useFittedType(
+    `${format.symbol} ${input.value.slice(0, LONGEST_FITTED)}`,
   );
   return (
-    <Row onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <Row onLayout={onLayout}>
       <Text
         aria-hidden
         weight="light"
         color="secondary"
         allowFontScaling={false}
-        style={{fontSize, lineHeight: fontSize * 1.2}}>
+        style={size}>
         {format.symbol}
       </Text>
       <TextInput
@@ -57,7 +53,7 @@ export function PriceInput({field, autoFocus, onNext}: PriceInputProps) {
           input.onChangeText(format.asUnderstood(input.value));
           onBlur();
         }}
-        style={[styles.input, {fontSize}]}
+        style={[styles.input, {fontSize: size.fontSize}]}
       />
     </Row>
   );
