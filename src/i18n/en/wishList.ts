@@ -30,7 +30,7 @@ export const wishList = {
   needs: {
     cooled: 'Still want {{name}}? The wait is over.',
     cooledMany: 'Still want {{name}}? {{number}} wishes have cooled off.',
-    regret: 'You bought {{name}}. How does it feel now?',
+    regret: 'How do you feel about buying {{name}}?',
     regretMany: 'Look back on {{number}} purchases, starting with {{name}}.',
     balance: 'Your balance is from {{date}}. Update it?',
     spending: 'A new month. What have you spent so far?',
