@@ -33,7 +33,7 @@ const TERM_PAIRS = [
   ['shipping', 'freeShippingFrom'],
 ] as const;
 
-const TERM_WIDTH = 118;
+const TERM_WIDTH = 124;
 
 export function CartForm({
   run,
