@@ -74,3 +74,12 @@ test('budgets and goals are made, kept up from month to month, and deleted', asy
   await app.tap('Delete');
   await expect(app.text('No goals yet')).toBeVisible();
 });
+
+test('a cut in the report opens its category, ready to edit', async ({app}) => {
+  await app.open({sample: 'demo', open: 'report'});
+  await app.tap(/Eating out/);
+  await expect(app.field('Spent this month')).toHaveValue('1,360');
+  await app.type('Monthly limit', '1400');
+  await app.tap('Save');
+  await expect(app.button('Eating out')).toContainText('¥40.00 left');
+});
