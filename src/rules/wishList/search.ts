@@ -24,9 +24,11 @@ const fold = (text: string) =>
     .toUpperCase()
     .replace(DECORATED, letter => PLAIN[letter] ?? '');
 
-const foldedTexts = new WeakMap<Item, string>();
+type Searchable = Pick<Item, 'name' | 'note'>;
 
-function foldedTextOf(item: Item): string {
+const foldedTexts = new WeakMap<Searchable, string>();
+
+function foldedTextOf(item: Searchable): string {
   let text = foldedTexts.get(item);
   if (text === undefined) {
     text = fold(`${item.name} ${item.note ?? ''}`);
@@ -36,7 +38,7 @@ function foldedTextOf(item: Item): string {
 }
 
 /** Gives a search for the items whose name or note holds every word, whatever its case, width or accents. */
-export function searchAmong<Found extends Item>(items: readonly Found[]) {
+export function searchAmong<Found extends Searchable>(items: readonly Found[]) {
   const texts = items.map(foldedTextOf);
   return (query: string): Found[] => {
     const words = fold(query).trim().split(/\s+/);
