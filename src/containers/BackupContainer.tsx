@@ -15,19 +15,7 @@ export function BackupContainer({navigation}: StackProps<'Backup'>) {
   const backUp = useBackUp();
   const restore = useRestore({
     replacesData: onboarded,
-    replaceRecords: data =>
-      dispatch(replaceUserData(data)).catch(error => {
-        // Leaving onboarding has already closed this screen, which would show the failure.
-        if (!onboarded) {
-          toast({
-            message: t('backup.restore.unchanged', {
-              why: t('backup.refused.device'),
-            }),
-            tone: 'error',
-          });
-        }
-        throw error;
-      }),
+    replaceRecords: data => dispatch(replaceUserData(data)),
     onRestored() {
       toast({message: t('backup.restore.done')});
       // Coming from onboarding, the navigator opens the wish list by itself.

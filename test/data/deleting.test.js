@@ -43,12 +43,23 @@ test('Delete all data deletes nothing when it cannot be saved', async () => {
   const app = await phoneInUse();
   const before = [dataOf(app), app.device.reminders.pending()];
   app.device.storage.full.set(true);
-  await expect(app.dispatch(deleteAllData())).rejects.toThrow('full');
+  const deleting = app.dispatch(deleteAllData());
+  expect(app.state().settings.onboarded).toBe(true);
+  await expect(deleting).rejects.toThrow('full');
   await settle();
 
   expect([dataOf(app), app.device.reminders.pending()]).toEqual(before);
   expect(await app.device.files.list('photos')).toEqual(['a.jpg']);
   expect(app.state().session.saveFailed).toBe(false);
+});
+
+test('a save that waits behind Delete all data does not bring the records back', async () => {
+  const app = await phoneInUse();
+  const setMany = jest.spyOn(app.device.storage, 'setMany');
+  await Promise.all([app.dispatch(deleteAllData()), app.saveNow()]);
+  await app.saveNow();
+  expect(setMany).toHaveBeenCalledTimes(1);
+  expect(await storedOn(app.device)).toEqual(freshUserData);
 });
 
 test('a launch sweeps exports, picker copies and photos that no item has', async () => {

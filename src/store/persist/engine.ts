@@ -1,6 +1,7 @@
 import type {KeyValueStorage} from '../../services/storage';
+import {sameRecords} from '../lists';
 import {freshData, type StoredData} from '../userData';
-import {paginate, sameRecords, type Page} from './pages';
+import {paginate, type Page} from './pages';
 import {
   LoadFailure,
   MANIFEST_KEY,

@@ -45,8 +45,3 @@ export function paginate(
   }
   return pages;
 }
-
-export const sameRecords = (one: Page, other: Page | undefined) =>
-  one === other ||
-  (one.length === other?.length &&
-    one.every((record, index) => record === other[index]));

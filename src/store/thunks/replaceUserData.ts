@@ -1,4 +1,4 @@
-import {dataReplaced} from '../events';
+import {createAction} from '@reduxjs/toolkit';
 import type {AppThunk, RootState} from '../types';
 import {freshUserData, type UserData} from '../userData';
 import {catchUp} from './time';
@@ -10,17 +10,15 @@ export const userDataOf = (state: RootState) =>
     USER_KINDS.map(kind => [kind, state[kind]]),
   ) as unknown as UserData;
 
-/** Rejects, with the old data back in place, when the new data cannot be saved. */
+/** The store answers this with the promise of the write. */
+export const replacementRequested = createAction<UserData>(
+  'app/replacementRequested',
+);
+
+/** The state changes only once the new data is stored, so a rejection has changed nothing. */
 export const replaceUserData =
   (data: UserData): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {saveNow}) => {
-    const before = userDataOf(getState());
-    dispatch(dataReplaced(data));
-    try {
-      await saveNow();
-    } catch (error) {
-      dispatch(dataReplaced(before));
-      throw error;
-    }
+  async dispatch => {
+    await dispatch(replacementRequested(data));
     dispatch(catchUp());
   };
