@@ -1,8 +1,10 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {BlockedSheet} from '../components/decisions/BlockedSheet';
 import {BuySheet} from '../components/decisions/BuySheet';
-import {useTranslation} from 'react-i18next';
 import {useToast} from '../hooks/useOverlays';
+import {useServices} from '../hooks/useServices';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {blockOutcome} from '../rules/blockOutcome';
 import type {OpenItem} from '../rules/records';
@@ -18,10 +20,12 @@ import {
 
 export function BuyQuestions({
   item,
-  onEnd,
+  onBought,
+  onClose,
 }: {
   item: OpenItem;
-  onEnd(bought: boolean): void;
+  onBought?(): void;
+  onClose(): void;
 }) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -36,8 +40,9 @@ export function BuyQuestions({
 
   function finish(choices: BuyChoices) {
     const purchase = dispatch(buy(item.id, choices));
-    onEnd(!!purchase);
+    onClose();
     if (purchase) {
+      onBought?.();
       toast({
         message: t('decisions.buy.done', {name: item.name}),
         action: {
@@ -55,7 +60,7 @@ export function BuyQuestions({
       categoryName={category?.name}
       hasBalance={hasBalance}
       onBuy={finish}
-      onClose={() => onEnd(false)}
+      onClose={onClose}
     />
   );
 }
@@ -70,6 +75,9 @@ export function BlockSummary({
   onClose(): void;
 }) {
   const dispatch = useAppDispatch();
+  const {lifecycle} = useServices();
+  // Left open, it would stand in front of tomorrow's reminder.
+  useEffect(() => lifecycle.onBackground(onClose), [lifecycle, onClose]);
   const goals = useAppSelector(selectGoals);
   const items = useAppSelector(
     state =>

@@ -36,7 +36,7 @@ export function DecisionsProvider({children}: {children: ReactNode}) {
     }
 
     return {
-      async buy(item) {
+      async buy(item, onBought) {
         const allowed =
           !isWaiting(item, clock.now()) ||
           (await confirm({
@@ -47,14 +47,15 @@ export function DecisionsProvider({children}: {children: ReactNode}) {
             confirmLabel: t('decisions.buyAnyway'),
             cancelLabel: t('decisions.anyway.cancel'),
           }));
-        if (!allowed) {
-          return false;
+        if (allowed) {
+          setSheet(
+            <BuyQuestions
+              item={item}
+              onBought={onBought}
+              onClose={closeSheet}
+            />,
+          );
         }
-        const bought = await new Promise<boolean>(resolve =>
-          setSheet(<BuyQuestions item={item} onEnd={resolve} />),
-        );
-        closeSheet();
-        return bought;
       },
       giveUp(items) {
         const ids = dispatch(giveUp(items.map(({id}) => id))).map(({id}) => id);
@@ -69,7 +70,7 @@ export function DecisionsProvider({children}: {children: ReactNode}) {
         }
       },
       undoGiveUp: item => undoBlocks([item.id]),
-      async remove(item) {
+      async remove(item, onRemoved) {
         const confirmed =
           isOpen(item) ||
           (await confirm({
@@ -82,6 +83,7 @@ export function DecisionsProvider({children}: {children: ReactNode}) {
             destructive: true,
           }));
         if (confirmed) {
+          onRemoved?.();
           toast({
             message: t('decisions.delete.done', {name: item.name}),
             action: {
@@ -90,7 +92,6 @@ export function DecisionsProvider({children}: {children: ReactNode}) {
             },
           });
         }
-        return confirmed;
       },
     };
   }, [clock, confirm, dispatch, format, t, toast]);

@@ -34,7 +34,6 @@ export function ItemDetailContainer({
     return <ItemGoneScreen reason="deleted" onClose={navigation.goBack} />;
   }
 
-  const leaveIf = (done: boolean) => done && navigation.goBack();
   const inputs: Record<CostInput, () => void> = {
     profile: () => navigation.navigate('Profile'),
     balance: () => setEditingBalance(true),
@@ -52,9 +51,9 @@ export function ItemDetailContainer({
         whatIf={whatIf}
         onBack={navigation.goBack}
         onEdit={() => navigation.navigate('ItemForm', {itemId})}
-        onDelete={() => decisions.remove(item).then(leaveIf)}
+        onDelete={() => decisions.remove(item, navigation.goBack)}
         onAddToSandbox={() => isOpen(item) && addToSandbox(item)}
-        onBuy={() => isOpen(item) && decisions.buy(item).then(leaveIf)}
+        onBuy={() => isOpen(item) && decisions.buy(item, navigation.goBack)}
         onGiveUp={() => {
           navigation.goBack();
           decisions.giveUp([item].filter(isOpen));

@@ -46,7 +46,7 @@ export function RevisitContainer({
       today={finances.today}
       onClose={navigation.goBack}
       onDetails={() => navigation.replace('ItemDetail', {itemId})}
-      onBuy={async () => (await decisions.buy(item)) && navigation.goBack()}
+      onBuy={() => decisions.buy(item, navigation.goBack)}
       onGiveUp={() => {
         navigation.goBack();
         decisions.giveUp([item]);

@@ -3,12 +3,10 @@ import type {BlockedItem, Item, OpenItem} from '../rules/records';
 
 /** Each decision with its questions, its feedback and its Undo, the same from every screen. */
 export interface Decisions {
-  /** Resolves to whether it was bought. */
-  buy(item: OpenItem): Promise<boolean>;
+  buy(item: OpenItem, onBought?: () => void): void;
   giveUp(items: readonly OpenItem[]): void;
   undoGiveUp(item: BlockedItem): void;
-  /** Resolves to whether it was deleted. */
-  remove(item: Item): Promise<boolean>;
+  remove(item: Item, onRemoved?: () => void): void;
 }
 
 export const DecisionsContext = createContext<Decisions | undefined>(undefined);
