@@ -47,9 +47,7 @@ test('a screen reader can give up and undo from the row', async () => {
   await perform(await row('Cooling'), 'giveUp');
   expect(device.widget.snapshot.get().blockedTotal).toBe('7685.00');
   // A sheet is a window of its own on a phone, but here it sits inside the screen that it hides.
-  fireEvent.press(
-    screen.getByRole('button', {name: 'Done', includeHiddenElements: true}),
-  );
+  fireEvent.press(screen.getByLabelText('Done', {includeHiddenElements: true}));
 
   expect(labelsOf(await row('Blocked'))).toEqual(['Undo', 'Delete']);
   await perform(await row('Blocked'), 'undo');
