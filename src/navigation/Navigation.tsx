@@ -43,19 +43,22 @@ export function Navigation() {
   const onboarded = useAppSelector(state => state.settings.onboarded);
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
-  const [link, setLink] = useState<string>();
 
-  useEffect(() => links.onOpen(setLink), [links]);
-  useEffect(() => reminders.onOpen(setLink), [reminders]);
+  // Both services hold a link until there is a listener for it.
   useEffect(() => {
-    if (link && ready && onboarded) {
-      const action = actionForLink(link);
-      setLink(undefined);
-      if (action) {
-        navigation.dispatch(action);
-      }
+    if (!ready || !onboarded) {
+      return undefined;
     }
-  }, [link, ready, onboarded, navigation]);
+    const subscriptions = [links, reminders].map(({onOpen}) =>
+      onOpen(link => {
+        const action = actionForLink(link);
+        if (action) {
+          navigation.dispatch(action);
+        }
+      }),
+    );
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [links, reminders, ready, onboarded, navigation]);
 
   return (
     <NavigationContainer

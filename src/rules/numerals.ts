@@ -27,7 +27,7 @@ export function foldNumerals(text: string): string {
     .replace(/[。٫]/g, '.')
     .replace(/[、٬،]/g, ',')
     .replace(/[−–—‐]/g, '-')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, '');
 }
 
 const THOUSANDS = /^[1-9]\d{0,2}([., '])\d{3}(\1\d{3})*$/;

@@ -4,6 +4,8 @@ import {parseAmount} from '../rules/parseAmount';
 import type {Region} from '../services/locale';
 
 const MINUS = '−';
+// Without it a line can break after the minus, and the amount reads as positive.
+const JOINER = '\u2060';
 const NO_BREAK_SPACE = '\u00a0';
 
 /** By hand, because Hermes turns decimal strings into doubles and rounds differently on each platform. */
@@ -30,7 +32,7 @@ export function createNumberFormat(currency: Currency, region: Region) {
     }
     const lead = /\w$/.test(symbol) ? symbol + NO_BREAK_SPACE : symbol;
     return figure.startsWith(MINUS)
-      ? MINUS + lead + figure.slice(1)
+      ? MINUS + JOINER + lead + figure.slice(1)
       : lead + figure;
   }
 

@@ -1,8 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 
 test('the menu leads to each section', async () => {
   await renderApp({sample: 'demo'});
+  const menu = within(
+    screen.getByTestId('menu', {includeHiddenElements: true}),
+  );
   for (const name of [
     'Sandbox',
     'Scenarios',
@@ -13,7 +16,7 @@ test('the menu leads to each section', async () => {
   ]) {
     fireEvent.press(screen.getByRole('button', {name: 'Open menu'}));
     fireEvent.press(
-      await screen.findByRole('button', {name, includeHiddenElements: true}),
+      await menu.findByLabelText(name, {includeHiddenElements: true}),
     );
     expect(await screen.findByRole('heading', {name})).toBeOnTheScreen();
   }

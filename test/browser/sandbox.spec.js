@@ -67,7 +67,7 @@ test('every metric stands side by side, with the best of each row marked', async
   await row('Travel fund delay', '66 days', '26 days', best('18 days'));
   await row(
     'Lowest balance in 30 days',
-    '−¥499.00',
+    '−\u2060¥499.00',
     '¥1,520.00',
     best('¥1,901.00'),
   );

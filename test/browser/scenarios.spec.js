@@ -130,7 +130,7 @@ test('the phone, move and car scenarios answer, and a run is deleted and brought
   await expect(
     app.text('Moving leaves you ¥4,800.00 less each month.'),
   ).toBeVisible();
-  await expect(headline(app)).toContainText('−¥500.00');
+  await expect(headline(app)).toContainText('−\u2060¥500.00');
   await app.tap('Back');
 
   await app.tap('Owning a car');

@@ -29,7 +29,7 @@ test('the six views show their figures, their working and the safe date', async 
     'If you invested it': '¥4,451.52',
     'Budget squeeze': '¥2,199.00 over',
     'Goal delay': '66 days later',
-    'Next 30 days': 'Lowest −¥499.00',
+    'Next 30 days': 'Lowest −\u2060¥499.00',
   };
   for (const [name, figure] of Object.entries(figures)) {
     await expect(card(app, name)).toContainText(figure);
@@ -40,7 +40,7 @@ test('the six views show their figures, their working and the safe date', async 
   );
   await app.tap('Previous day');
   await expect(card(app, 'Next 30 days')).toContainText(
-    '14 JanIf you buy−¥499.00',
+    '14 JanIf you buy−\u2060¥499.00',
   );
   await app.tap('How this is worked out: Hours of work');
   await expect(app.text('¥3,299.00 × 160 ÷ ¥12,000.00 = 44.0 h')).toBeVisible();

@@ -84,7 +84,7 @@ export function BuySheet({
               icon="wallet-outline"
               tint="green"
               label={t('decisions.buy.takeOffBalance')}
-              note={`−${price}`}
+              note={price}
               checked={takeOffBalance}
               onChange={setTakeOffBalance}
             />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../../hooks/useFormat';
 import type {Item} from '../../../rules/records';
+import {searchAmong} from '../../../rules/wishList/search';
 import {space} from '../../../styles';
 import {Button, CheckRow, EmptyState, Sheet, TextField} from '../../base';
 import {ItemBadge} from '../../items/ItemBadge';
@@ -43,8 +44,6 @@ interface WishPickerProps {
   onClose(): void;
 }
 
-const fold = (text: string) => text.normalize('NFKC').trim().toLowerCase();
-
 export function WishPicker({
   wishes,
   initiallyTicked = [],
@@ -54,10 +53,8 @@ export function WishPicker({
   const {t} = useTranslation();
   const [ticked, setTicked] = useState(initiallyTicked);
   const [query, setQuery] = useState('');
-  const matches = useMemo(
-    () => wishes.filter(({name}) => fold(name).includes(fold(query))),
-    [wishes, query],
-  );
+  const search = useMemo(() => searchAmong(wishes), [wishes]);
+  const matches = useMemo(() => search(query), [search, query]);
   return (
     <Sheet
       list
