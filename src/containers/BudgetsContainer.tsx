@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useAppSelector} from '../hooks/useStore';
-import type {StackProps, StackRoutes} from '../navigation/routes';
+import type {StackProps} from '../navigation/routes';
 import {BudgetsScreen} from '../screens/BudgetsScreen';
 import {
   selectBudgets,
@@ -17,14 +17,6 @@ interface Editor {
   id?: string;
 }
 
-function requestedEditor({categoryId, goalId}: StackRoutes['Budgets'] = {}):
-  Editor | undefined {
-  if (goalId) {
-    return {of: 'goal', id: goalId};
-  }
-  return categoryId ? {of: 'category', id: categoryId} : undefined;
-}
-
 export function BudgetsContainer({
   navigation,
   route: {params},
@@ -35,10 +27,10 @@ export function BudgetsContainer({
   const spendingEntered = useAppSelector(
     state => selectExpensesIn(state, month).length > 0,
   );
-  const [section, setSection] = useState(
-    params?.section ?? (params?.goalId ? 'goals' : 'budgets'),
+  const [section, setSection] = useState(params?.section ?? 'budgets');
+  const [editor, setEditor] = useState<Editor | undefined>(
+    params?.categoryId ? {of: 'category', id: params.categoryId} : undefined,
   );
-  const [editor, setEditor] = useState(requestedEditor(params));
   const closeEditor = () => setEditor(undefined);
 
   return (

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
   getIn,
   setIn,
@@ -9,7 +10,9 @@ import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import type * as z from 'zod';
+import {i18nFor, type Language} from '../i18n';
 import {createFieldRules, type FieldRules} from '../utils/fieldRules';
+import type {Format} from '../utils/format';
 import {useFormat} from './useFormat';
 
 interface FormOptions<Values, Output> {
@@ -22,18 +25,23 @@ interface FormOptions<Values, Output> {
 type Path<Values> =
   (keyof Values & string) | `${keyof Values & string}.${string}`;
 
+const buildParser = weakMapMemoize(
+  <Output>(
+    schema: (rules: FieldRules) => z.ZodType<Output>,
+    language: Language,
+    format: Format,
+  ) => schema(createFieldRules(i18nFor(language).t, format)),
+);
+
 /** Formik holds what was typed; the zod schema turns it into values or messages. */
 export function useForm<Values extends FormikValues, Output>({
   schema,
   initialValues,
   onSubmit,
 }: FormOptions<Values, Output>) {
-  const {t} = useTranslation();
+  const {i18n} = useTranslation();
   const format = useFormat();
-  const parser = useMemo(
-    () => schema(createFieldRules(t, format)),
-    [schema, t, format],
-  );
+  const parser = buildParser(schema, i18n.language as Language, format);
   const inputs = useRef(new Map<string, TextInput | null>()).current;
 
   const formik = useFormik<Values>({

@@ -24,10 +24,8 @@ export type StackRoutes = {
   ItemDetail: {itemId: string};
   Revisit: {itemId: string};
   Regret: {itemId: string};
-  /** With an id, that record's editor opens. */
-  Budgets:
-    | {section?: 'budgets' | 'goals'; categoryId?: string; goalId?: string}
-    | undefined;
+  /** With `categoryId`, that category's editor opens. */
+  Budgets: {section?: 'budgets' | 'goals'; categoryId?: string} | undefined;
   Profile: undefined;
   Substitutes: undefined;
   Backup: undefined;

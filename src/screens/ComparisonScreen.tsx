@@ -1,9 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Button,
   IconButton,
+  LongList,
   Notice,
   Screen,
   SectionHeader,
@@ -87,12 +87,11 @@ export function ComparisonScreen({
           onOpenItem={onOpenItem}
         />
       }>
-      <FlashList
+      <LongList
         ref={list}
         testID="comparison-list"
         data={others}
         keyExtractor={({id}) => id}
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Stack gap="md" style={layout.column}>

@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Button,
   EmptyState,
   Hero,
+  LongList,
   Screen,
   SectionHeader,
 } from '../components/base';
@@ -100,13 +100,11 @@ export function SandboxPickerScreen({
           <SearchField query={query} onChange={onQuery} />
         </PinnedBand>
       )}
-      <FlashList
+      <LongList
         ref={list}
         testID="candidate-list"
         data={candidates}
         keyExtractor={({id}) => id}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>

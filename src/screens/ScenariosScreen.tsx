@@ -1,8 +1,14 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Hero, Screen, SectionHeader, Stack, Text} from '../components/base';
+import {
+  Hero,
+  LongList,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../components/base';
 import {SavedRunCard} from '../components/scenarios/SavedRunCard';
 import {ScenarioCard} from '../components/scenarios/ScenarioCard';
 import {
@@ -59,11 +65,10 @@ export function ScenariosScreen({
   );
   return (
     <Screen list title={t('common.sections.Scenarios')} onMenu={onMenu}>
-      <FlashList
+      <LongList
         testID="scenario-list"
         data={runs}
         keyExtractor={run => run.id}
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={{paddingBottom: bottom + space.xl}}
         ListHeaderComponent={header}
         renderItem={({item: run}) => (

@@ -13,6 +13,7 @@ export * from './Icon';
 export * from './IconBadge';
 export * from './IconButton';
 export * from './ListGroup';
+export * from './LongList';
 export * from './Mark';
 export * from './MoneyField';
 export * from './Notice';

@@ -34,7 +34,7 @@ interface BalanceChartProps {
   label: string;
   redDays?: readonly number[];
   /** Draws on top of the lines. */
-  marks?(scale: ChartScale): ReactNode;
+  renderMarks?(scale: ChartScale): ReactNode;
   /** Follows a finger across the chart. `first` is true as it comes down. */
   onDrag?(day: number, first: boolean): void;
 }
@@ -68,7 +68,7 @@ export function BalanceChart({
   lines,
   label,
   redDays = [],
-  marks,
+  renderMarks,
   onDrag,
 }: BalanceChartProps) {
   const theme = useTheme();
@@ -173,7 +173,7 @@ export function BalanceChart({
               </G>
             );
           })}
-          {marks?.(scale)}
+          {renderMarks?.(scale)}
         </Svg>
       )}
     </View>

@@ -112,7 +112,7 @@ export function CurveCard({
             values: points.map(each => each[line]),
           }))}
           redDays={daysBelowZero}
-          marks={scale => (
+          renderMarks={scale => (
             <CurveMarks curve={curve} readDay={readDay} scale={scale} />
           )}
           onDrag={stale ? undefined : drag}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,7 +6,7 @@ import {sum} from '../../rules/money';
 import type {DecidedItem} from '../../rules/records';
 import {newestFirst} from '../../rules/report/monthReport';
 import {space} from '../../styles';
-import {ListGroup, ListRow, SectionHeader, Sheet} from '../base';
+import {ListGroup, ListRow, LongList, SectionHeader, Sheet} from '../base';
 import {ItemBadge} from '../items/ItemBadge';
 import type {Breakdown, ItemGroup} from './view';
 
@@ -35,12 +34,11 @@ export function BreakdownSheet({
   );
   return (
     <Sheet list title={title} onClose={onClose}>
-      <FlashList
+      <LongList
         testID="breakdown-list"
         data={rows}
         keyExtractor={row => (isGroup(row) ? `group ${row.title}` : row.id)}
         getItemType={row => (isGroup(row) ? 'group' : 'item')}
-        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item: row}) => (
           <View style={styles.row}>
             {isGroup(row) ? (

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {memo, useCallback, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -11,7 +10,7 @@ import type {RowAction} from '../../rules/wishList/actions';
 import type {Entry} from '../../rules/wishList/entries';
 import type {SortOrder} from '../../rules/wishList/order';
 import {layout, space} from '../../styles';
-import {EmptyState, SectionHeader} from '../base';
+import {EmptyState, LongList, SectionHeader} from '../base';
 import {ADD_BUTTON_CLEARANCE} from './AddButton';
 import {MonthRow} from './MonthRow';
 import {NoMatches} from './SearchField';
@@ -33,8 +32,6 @@ export interface EntryListProps {
 
 const idOf = (entry: Entry) => entry.id;
 const kindOf = (entry: Entry) => ('kind' in entry ? entry.kind : 'item');
-// Otherwise a new top row lands above the screen.
-const STAY_AT_OFFSET = {disabled: true};
 
 /** Says why no wish leads the list. */
 function NoWishes({first, searched}: {first?: Entry; searched: boolean}) {
@@ -118,15 +115,13 @@ export const EntryList = memo(function Entries({
   );
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       testID="wish-list"
       data={entries}
       renderItem={renderItem}
       keyExtractor={idOf}
       getItemType={kindOf}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => {
         Keyboard.dismiss();
         closeRow(openRow);

@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import {
   categorySchema,
   expenseSchema,
@@ -17,15 +17,16 @@ export const FORMAT_VERSION = 1;
 export const userRecords = {
   profile: profileSchema,
   settings: settingsSchema,
-  items: itemSchema.array(),
+  // These two lists grow for years, and a compiled schema checks them several times faster.
+  items: z.compile(itemSchema.array()),
+  expenses: z.compile(expenseSchema.array()),
   categories: categorySchema.array(),
-  expenses: expenseSchema.array(),
   goals: goalSchema.array(),
   substitutes: substituteSchema.array(),
   sandboxes: sandboxSetSchema.array(),
   scenarioRuns: scenarioRunSchema.array(),
 };
 
-/** Without generated code, which Hermes would have to compile at every launch. */
+/** For the short lists, generating code at every launch would cost more than it saves. */
 export const check = <Value>(schema: z.ZodType<Value>, value: unknown) =>
   schema.safeParse(value, {jitless: true});

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -11,6 +10,7 @@ import {
   EmptyState,
   FieldError,
   Hero,
+  LongList,
   MoneyField,
   Row,
   SectionHeader,
@@ -134,12 +134,10 @@ export function CartForm({
           />
         )
       }>
-      <FlashList
+      <LongList
         testID="cart-list"
         data={lines}
         keyExtractor={line => line.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={header}
         renderItem={renderLine}
       />

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,7 +5,14 @@ import {useFormat} from '../../../hooks/useFormat';
 import type {Item} from '../../../rules/records';
 import {searchAmong} from '../../../rules/wishList/search';
 import {space} from '../../../styles';
-import {Button, CheckRow, EmptyState, Sheet, TextField} from '../../base';
+import {
+  Button,
+  CheckRow,
+  EmptyState,
+  LongList,
+  Sheet,
+  TextField,
+} from '../../base';
 import {ItemBadge} from '../../items/ItemBadge';
 
 export type Wish = Pick<
@@ -76,12 +82,10 @@ export function WishPicker({
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <LongList
         testID="wish-picker-list"
         data={matches}
         keyExtractor={wish => wish.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.rows}
         ListEmptyComponent={
           <EmptyState
