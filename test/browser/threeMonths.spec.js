@@ -65,7 +65,7 @@ test('a salary in CNY, through a shopping festival and a bonus', async ({
   await app.tap('From wish list');
   await page.getByRole('checkbox').click();
   await row(app, 'Done').click();
-  await app.tap('Discounts and shipping');
+  await row(app, 'Discounts and shipping').click();
   await fill(app, {'For every amount of': '300', 'The shop takes off': '50'});
   await app.tap('See result');
   await expect(app.text(/It comes to ¥2,799.90/)).toBeVisible();

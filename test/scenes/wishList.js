@@ -33,6 +33,7 @@ export default [
   },
   {
     name: 'wishList-swiped',
+    slidesOffScreen: true,
     address: {sample: 'demo'},
     steps: app => swipeOpen(entry(app, 'shoes')),
   },

@@ -1,4 +1,4 @@
-import {test} from '../support/browser';
+import {expect, test} from '../support/browser';
 import {reach, scenes} from '../support/scenes';
 
 const LOOKS = {
@@ -39,6 +39,26 @@ function hiddenHeight() {
   );
 }
 
+/** Text that runs off the screen, or that is cut short without being set to end in an ellipsis. */
+function clippedText() {
+  return [
+    ...document.querySelectorAll(
+      '[dir=auto]:not([aria-hidden="true"], [aria-hidden="true"] *, input, textarea)',
+    ),
+  ]
+    .filter(text => text.checkVisibility({visibilityProperty: true}))
+    .filter(text => {
+      const {left, right} = text.getBoundingClientRect();
+      const clamped = getComputedStyle(text).webkitLineClamp !== 'none';
+      return (
+        left < -1 ||
+        right > innerWidth + 1 ||
+        (!clamped && text.scrollWidth > text.clientWidth + 1)
+      );
+    })
+    .map(text => text.textContent);
+}
+
 for (const [look, {longNames, doubleText, ...options}] of Object.entries(
   LOOKS,
 )) {
@@ -71,6 +91,9 @@ for (const [look, {longNames, doubleText, ...options}] of Object.entries(
         await page.screenshot({
           path: `build/screenshots/${scene.name}.${look}.png`,
         });
+        if (!scene.slidesOffScreen) {
+          expect(await page.evaluate(clippedText)).toEqual([]);
+        }
       });
     }
   });

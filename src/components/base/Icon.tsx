@@ -2,11 +2,12 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
+import {memo} from 'react';
 import {inkOf, useTheme, type Ink} from '../../styles';
 
 export type IconName = IoniconsIconName;
 
-export function Icon({
+export const Icon = memo(function Glyph({
   name,
   size = 20,
   color = 'text',
@@ -19,4 +20,4 @@ export function Icon({
   return (
     <Ionicons aria-hidden name={name} size={size} color={inkOf(theme, color)} />
   );
-}
+});

@@ -5,6 +5,7 @@ import {
 } from '@shopify/flash-list';
 import type {Ref} from 'react';
 
+const DRAW_AHEAD = 160;
 // Otherwise a new top row lands above the screen.
 const STAY_AT_OFFSET = {disabled: true};
 
@@ -17,6 +18,7 @@ export function LongList<Row>(
 ) {
   return (
     <FlashList
+      drawDistance={DRAW_AHEAD}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -1,8 +1,11 @@
 import {useRecyclingState} from '@shopify/flash-list';
 import {
-  useEffect,
-  useRef,
+  createContext,
   useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
   type ReactNode,
   type RefObject,
 } from 'react';
@@ -28,6 +31,12 @@ const ICONS: Record<RowAction, IconName> = {
 export type OpenRow = RefObject<RefObject<SwipeableMethods | null> | null>;
 
 export const closeRow = (openRow: OpenRow) => openRow.current?.current?.close();
+
+// Swipeable is costly to render, so a reused row hands it new content through a context instead of props.
+const Slots = createContext<{children?: ReactNode; buttons?: ReactNode}>({});
+const Slot = ({name}: {name: 'children' | 'buttons'}) =>
+  useContext(Slots)[name];
+const renderButtons = () => <Slot name="buttons" />;
 
 interface SwipeActionsProps {
   /** What the row shows. The list reuses rows, and a reused one starts closed. */
@@ -56,7 +65,6 @@ export function SwipeActions({
     }
   }, [subject, openRow]);
 
-  // New callbacks would make Swipeable set its gestures up again each time the row is reused.
   const conceal = useCallback(() => setRevealed(false), [setRevealed]);
   const reveal = useCallback(() => {
     if (openRow.current !== row) {
@@ -67,7 +75,7 @@ export function SwipeActions({
   }, [openRow, setRevealed]);
 
   // The buttons exist only while they can be seen, which keeps rows light and screen readers clear of them.
-  const renderActions = () => (
+  const buttons = (
     <View style={[styles.actions, {width: actions.length * ACTION_WIDTH}]}>
       {revealed &&
         actions.map(action => (
@@ -99,20 +107,24 @@ export function SwipeActions({
     </View>
   );
 
-  return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      rightThreshold={ACTION_WIDTH / 2}
-      // A closed row leaves drags to the right to the drawer.
-      dragOffsetFromLeft={revealed ? undefined : COLUMN_WIDTH}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={reveal}
-      onSwipeableClose={conceal}
-      containerStyle={styles.frame}>
-      {children}
-    </Swipeable>
+  const swipeable = useMemo(
+    () => (
+      <Swipeable
+        ref={row}
+        overshootRight={false}
+        rightThreshold={ACTION_WIDTH / 2}
+        // A closed row leaves drags to the right to the drawer.
+        dragOffsetFromLeft={revealed ? undefined : COLUMN_WIDTH}
+        renderRightActions={renderButtons}
+        onSwipeableOpenStartDrag={reveal}
+        onSwipeableClose={conceal}
+        containerStyle={styles.frame}>
+        <Slot name="children" />
+      </Swipeable>
+    ),
+    [revealed, reveal, conceal, styles],
   );
+  return <Slots value={{children, buttons}}>{swipeable}</Slots>;
 }
 
 const useStyles = themedStyles(({colors, shadows}) => ({
