@@ -14,6 +14,14 @@
   font-family: Geist-SemiBold;
   src: url('../assets/fonts/Geist-SemiBold.ttf');
 }
+/* A browser would fall back to regular Chinese under a semibold family name. */
+@font-face {
+  font-family: Geist-SemiBold;
+  src:
+    local('Noto Sans CJK SC Bold'), local('PingFang SC Semibold'),
+    local('Microsoft YaHei Bold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
 @font-face {
   font-family: Ionicons;
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');

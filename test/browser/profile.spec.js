@@ -1,9 +1,5 @@
 import {expect, test} from '../support/browser';
-
-async function chooseCurrency(app, name) {
-  await app.tap('Currency');
-  await app.choose(name);
-}
+import {chooseCurrency} from '../support/steps';
 
 test('an overdrawn hourly earner sets up in euros, and finds it all after a restart', async ({
   app,

@@ -3,6 +3,7 @@ import {exportPdf} from '../support/pdf';
 import {
   addItem,
   card,
+  chooseCurrency,
   confirmBuy,
   fill,
   giveUp,
@@ -30,11 +31,6 @@ async function giveUpWhenReminded(app, name, hours) {
   await app.waitHours(hours);
   await tapReminder(app, name);
   await giveUp(app);
-}
-
-async function chooseCurrency(app, name) {
-  await row(app, 'Currency').click();
-  await app.choose(new RegExp(name));
 }
 
 test('a salary in CNY, through a shopping festival and a bonus', async ({
@@ -66,7 +62,7 @@ test('a salary in CNY, through a shopping festival and a bonus', async ({
   await page.getByRole('checkbox').click();
   await row(app, 'Done').click();
   await row(app, 'Discounts and shipping').click();
-  await fill(app, {'For every amount of': '300', 'The shop takes off': '50'});
+  await fill(app, {'For every': '300', 'The shop takes off': '50'});
   await app.tap('See result');
   await expect(app.text(/It comes to ¥2,799.90/)).toBeVisible();
   await giveUpWhenReminded(app, 'Headphones', 48);

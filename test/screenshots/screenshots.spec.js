@@ -39,7 +39,7 @@ function hiddenHeight() {
   );
 }
 
-/** Text that runs off the screen, or that is cut short without being set to end in an ellipsis. */
+/** Text that runs off the screen or out of its box. A name may end in an ellipsis; a figure may not. */
 function clippedText() {
   return [
     ...document.querySelectorAll(
@@ -49,7 +49,10 @@ function clippedText() {
     .filter(text => text.checkVisibility({visibilityProperty: true}))
     .filter(text => {
       const {left, right} = text.getBoundingClientRect();
-      const clamped = getComputedStyle(text).webkitLineClamp !== 'none';
+      const {webkitLineClamp, textOverflow} = getComputedStyle(text);
+      const clamped =
+        webkitLineClamp !== 'none' ||
+        (textOverflow === 'ellipsis' && !/\d/.test(text.textContent));
       return (
         left < -1 ||
         right > innerWidth + 1 ||

@@ -44,3 +44,8 @@ export async function tapReminder(app, name) {
     );
   }, name);
 }
+
+export async function chooseCurrency(app, name) {
+  await app.tap('Currency');
+  await app.choose(name);
+}

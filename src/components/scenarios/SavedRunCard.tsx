@@ -83,7 +83,7 @@ export function SavedRunCard({run, locked, onPress}: SavedRunCardProps) {
       onPress={onPress}>
       <Row>
         <IconBadge {...SCENARIO_LOOKS[run.type]} size={28} />
-        <Row fill spread wrap gap="none">
+        <Row fill spread wrap gap="xs">
           <Text
             variant="label"
             weight="medium"
