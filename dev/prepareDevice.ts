@@ -1,5 +1,9 @@
 import {pickLanguage} from '../src/i18n';
-import {PRODUCTS, type ProductKey} from '../src/rules/products';
+import {
+  entitlementsFor,
+  PRODUCTS,
+  type ProductKey,
+} from '../src/rules/products';
 import {LINK_PREFIX} from '../src/services/links';
 import {replaceStoredData} from '../src/store/persist/engine';
 import {FORMAT_VERSION} from '../src/store/persist/format';
@@ -25,7 +29,7 @@ export type Preparation = Partial<
   >
 > & {data?: Partial<UserData>};
 
-/** `unreadable` and `full` last until they are switched off; `damaged` and `newer` change the rows. */
+/** `unreadable`, `full` and `slow` last until they are switched off; `damaged` and `newer` change the rows. */
 async function causeStorageFault(storage: Device['storage'], fault?: string) {
   if (fault === 'damaged') {
     await storage.setMany({[pageKey('profile', 0)]: '[{"currency":"CN'});
@@ -35,7 +39,7 @@ async function causeStorageFault(storage: Device['storage'], fault?: string) {
       [MANIFEST_KEY]: JSON.stringify({version: FORMAT_VERSION + 1}),
     });
   }
-  if (fault === 'unreadable' || fault === 'full') {
+  if (fault === 'unreadable' || fault === 'full' || fault === 'slow') {
     storage[fault].set(true);
   }
 }
@@ -79,12 +83,10 @@ export async function prepareDevice(
       ...freshData,
       ...(sample ? sampleNamed(sample, clock.now(), language) : {}),
       ...data,
-      entitlements: (owned ?? []).map(key => ({
-        productId: PRODUCTS[key].id,
-        kind: PRODUCTS[key].kind,
-        active: true,
-        verifiedAt: clock.now(),
-      })),
+      entitlements: entitlementsFor(
+        (owned ?? []).map(key => PRODUCTS[key].id),
+        clock.now(),
+      ),
     });
   }
   await causeStorageFault(storage, storageFault);

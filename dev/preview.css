@@ -50,6 +50,11 @@ body > div:not(#root) * {
   display: none;
 }
 
+/* The renderer drops maxFontSizeMultiplier. */
+[data-testid='bar-title'] {
+  --most-text-scale: 1.3;
+}
+
 /* A FlashList under display: none measures nothing and mounts every row. */
 div[style*='display: none']:has([data-testid$='list']) {
   display: flex !important;

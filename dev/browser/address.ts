@@ -1,5 +1,6 @@
 import {prepareDevice} from '../prepareDevice';
 import type {Device} from '../standIns';
+import {applyTextSize} from './textSize';
 
 /** These act once, and leave the address so that a reload is a plain restart. */
 const ONE_OFF = ['sample', 'now', 'open', 'owns'];
@@ -11,6 +12,9 @@ export async function applyAddress(device: Device) {
     'frameless',
     options.frame === 'none',
   );
+  if (options.text) {
+    applyTextSize(Number(options.text) / 100);
+  }
   await prepareDevice(device, options);
   ONE_OFF.forEach(name => address.searchParams.delete(name));
   history.replaceState(null, '', address);

@@ -34,5 +34,15 @@ export function createCell<Value>(initial: Value): Cell<Value> {
   };
 }
 
+/** Something to await that lasts until the cell is switched off. */
+export const whileSet = (cell: Cell<boolean>) =>
+  cell.get() &&
+  new Promise<void>(resolve => {
+    const stop = cell.subscribe(() => {
+      stop();
+      resolve();
+    });
+  });
+
 /** Makes the cells that outlive a restart of the app, as the phone's own state does. */
 export type Remember = <Value>(name: string, initial: Value) => Cell<Value>;

@@ -1,5 +1,5 @@
 import type {PdfService} from '../../src/services/pdf';
-import {createCell} from './cell';
+import {createCell, whileSet} from './cell';
 import type {Files} from './files';
 
 /** Keeps the page as HTML, which the browser can show and print. */
@@ -8,14 +8,6 @@ export function createPdf(files: Files) {
   /** Holds a job for as long as it is set. */
   const stalled = createCell(false);
   let printing = false;
-
-  const released = () =>
-    new Promise<void>(resolve => {
-      const stop = stalled.subscribe(() => {
-        stop();
-        resolve();
-      });
-    });
 
   const service: PdfService = {
     async render(html, name) {
@@ -26,7 +18,7 @@ export function createPdf(files: Files) {
         throw new Error(`Not a plain file name: ${name}`);
       }
       printing = true;
-      await (stalled.get() && released());
+      await whileSet(stalled);
       printing = false;
       if (failing.get()) {
         throw new Error('The PDF could not be printed.');

@@ -1,5 +1,5 @@
 import type {KeyValueStorage} from '../../src/services/storage';
-import {createCell} from './cell';
+import {createCell, whileSet} from './cell';
 
 /** Android writes a larger row without complaint, and then cannot read it back. */
 const LARGEST_READABLE_ROW = 2 * 1024 * 1024;
@@ -26,6 +26,8 @@ export function createMemoryStorage() {
 export function createStorage(disk: KeyValueStorage = createMemoryStorage()) {
   const unreadable = createCell(false);
   const full = createCell(false);
+  /** Holds a read for as long as it is set. */
+  const slow = createCell(false);
 
   function needRoom() {
     if (full.get()) {
@@ -36,6 +38,7 @@ export function createStorage(disk: KeyValueStorage = createMemoryStorage()) {
   const service: KeyValueStorage = {
     getAllKeys: disk.getAllKeys,
     async getMany(keys) {
+      await whileSet(slow);
       if (unreadable.get()) {
         throw new Error('disk I/O error');
       }
@@ -54,5 +57,5 @@ export function createStorage(disk: KeyValueStorage = createMemoryStorage()) {
       await disk.removeMany(keys);
     },
   };
-  return {...service, unreadable, full};
+  return {...service, unreadable, full, slow};
 }

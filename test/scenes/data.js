@@ -36,6 +36,14 @@ export default [
     name: 'data-restore-new-phone',
     steps: app => app.tap(app.t('profile.welcome.restore')),
   },
+  {
+    name: 'data-loading',
+    address: demo,
+    async steps({page}) {
+      await page.goto(`${page.url()}&storage=slow`);
+      await page.getByRole('progressbar').waitFor();
+    },
+  },
   {name: 'data-recovery-damaged', address: {...demo, storage: 'damaged'}},
   {name: 'data-recovery-newer', address: {...demo, storage: 'newer'}},
   {

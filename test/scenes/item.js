@@ -1,3 +1,5 @@
+import {choosePicture, pictureOf, SHOP_PAGE} from '../support/pictures';
+
 const at = (open, more) => ({sample: 'demo', open, ...more});
 
 const whatIf = question => async app => {
@@ -5,7 +7,23 @@ const whatIf = question => async app => {
   await app.choose(app.t(`whatIf.questions.${question}`));
 };
 
+async function attachPhoto(app) {
+  await app.tap(app.t('common.edit'));
+  await choosePicture(app, app.t('photo.add'), await pictureOf(app, SHOP_PAGE));
+  await app.tap(app.t('common.save'));
+  await app.button(app.t('common.giveUp')).waitFor();
+}
+
 export default [
+  {name: 'item-photo', address: at('item/shoes'), steps: attachPhoto},
+  {
+    name: 'item-photo-in-list',
+    address: at('item/shoes'),
+    async steps(app) {
+      await attachPhoto(app);
+      await app.tap(app.t('common.back'));
+    },
+  },
   {name: 'item-cooling', address: at('item/headphones')},
   {name: 'item-bought', address: at('item/reader')},
   {name: 'item-blocked', address: at('item/projector')},
