@@ -3,7 +3,7 @@ import {i18nFor, pickLanguage} from '../../src/i18n';
 import {NOW} from './now';
 
 /** Drives the preview as a person would, finding controls by role and name. */
-function drive(page, locale) {
+export function drive(page, locale) {
   const {t} = i18nFor(pickLanguage('system', [locale]));
   const control = (role, name) =>
     page
@@ -43,13 +43,14 @@ function drive(page, locale) {
         .first()
         .waitFor({state: 'attached'});
     },
-    async goTo(section) {
+    /** Opens the menu, and gives that section's button. */
+    async inMenu(section) {
       await app.tap(t('common.openMenu'));
-      await page
+      return page
         .getByTestId('menu')
-        .getByRole('button', {name: t(`common.sections.${section}`)})
-        .click();
+        .getByRole('button', {name: t(`common.sections.${section}`)});
     },
+    goTo: async section => (await app.inMenu(section)).click(),
     follow: path =>
       page.evaluate(
         link => window.device.links.open(link),

@@ -27,12 +27,10 @@ export async function giveUp(app) {
   await app.tap('Done');
 }
 
-export async function confirmBuy(app) {
-  await app.page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Buy', exact: true})
-    .click();
-}
+export const sheetButton = (app, name) =>
+  app.page.getByRole('dialog').getByRole('button', {name, exact: true});
+
+export const confirmBuy = app => sheetButton(app, 'Buy').click();
 
 export async function tapReminder(app, name) {
   await app.page.evaluate(wanted => {
