@@ -1,25 +1,23 @@
 import {transformAsync} from '@babel/core';
 import {fileURLToPath} from 'node:url';
-import {defineConfig} from 'vite';
+import {defineConfig, normalizePath} from 'vite';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
 // `.web.js` picks the libraries' own browser code. The app has no such files.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
-const worklets = {
-  name: 'worklets',
+/** Runs one of the Babel plugins that Metro runs for the phones. */
+const babelPlugin = (name, filter) => ({
+  name,
   transform: {
-    filter: {
-      id: {include: /\.[jt]sx?$/, exclude: /\/\.cache\/vite\//},
-      code: /['"]worklet['"]|react-native-reanimated|react-native-gesture-handler/,
-    },
+    filter,
     async handler(code, filename) {
       const result = await transformAsync(code, {
         filename,
         babelrc: false,
         configFile: false,
-        plugins: ['react-native-worklets/plugin'],
+        plugins: [name],
         parserOpts: {
           plugins: filename.endsWith('.ts')
             ? ['typescript']
@@ -29,7 +27,19 @@ const worklets = {
       return {code: result.code, map: null};
     },
   },
+});
+
+const compiler = {
+  ...babelPlugin('babel-plugin-react-compiler', {
+    id: normalizePath(here('../src/**/{*.tsx,use*.ts}')),
+  }),
+  enforce: 'pre',
 };
+
+const worklets = babelPlugin('react-native-worklets/plugin', {
+  id: {include: /\.[jt]sx?$/, exclude: /\/\.cache\/vite\//},
+  code: /['"]worklet['"]|react-native-reanimated|react-native-gesture-handler/,
+});
 
 export default defineConfig(({mode}) => {
   const define = {__DEV__: String(mode !== 'production'), global: 'globalThis'};
@@ -37,7 +47,7 @@ export default defineConfig(({mode}) => {
     root: here('.'),
     cacheDir: here('../.cache/vite'),
     define,
-    plugins: [worklets],
+    plugins: [compiler, worklets],
     resolve: {
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
       extensions,

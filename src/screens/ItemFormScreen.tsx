@@ -56,8 +56,11 @@ export function ItemFormScreen({
   const {desire, source} = decided ?? values;
   const coolingNotice = cooling && <CoolingNotice {...cooling} />;
 
-  function fillPrice(price: Money, keptUri = values.pickedUri) {
-    change({price: format.typed(price), pickedUri: keptUri});
+  function fillPrice(price: Money, keptUri?: string) {
+    change({
+      price: format.typed(price),
+      pickedUri: keptUri ?? values.pickedUri,
+    });
     priceScan.close();
   }
 
