@@ -30,8 +30,10 @@ export function WishListContainer({navigation}: SectionProps<'WishList'>) {
   const everything = useAppSelector(state =>
     selectEntries(state, order, unfolded),
   );
+  // The field shows first, and the items are indexed while the keyboard comes up.
+  const indexed = useDeferredValue(searching);
   const search = useAppSelector(state =>
-    searching ? selectSearch(state, order) : undefined,
+    indexed ? selectSearch(state, order) : undefined,
   );
   const found = useMemo(
     () => (searchedFor ? search?.(searchedFor) : undefined),
@@ -71,7 +73,7 @@ export function WishListContainer({navigation}: SectionProps<'WishList'>) {
 
   return (
     <WishListScreen
-      entries={found ?? everything}
+      entries={(searching && found) || everything}
       query={query}
       searchedFor={searchedFor}
       order={order}

@@ -14,6 +14,7 @@ import {i18nFor, type Language} from '../i18n';
 import {createFieldRules, type FieldRules} from '../utils/fieldRules';
 import type {Format} from '../utils/format';
 import {useFormat} from './useFormat';
+import {check} from '../rules/check';
 
 interface FormOptions<Values, Output> {
   /** Keep its identity stable: a module-level function, or one from useCallback. */
@@ -50,7 +51,7 @@ export function useForm<Values extends FormikValues, Output>({
     validateOnChange: false,
     validateOnBlur: false,
     async onSubmit(values) {
-      const submitted = parser.safeParse(values);
+      const submitted = check(parser, values);
       if (submitted.success) {
         await onSubmit(submitted.data);
       } else {
@@ -64,7 +65,7 @@ export function useForm<Values extends FormikValues, Output>({
 
   const {values, touched, submitCount, setFieldValue, setFieldTouched} = formik;
   const {output, errors} = useMemo(() => {
-    const {data, error} = parser.safeParse(values);
+    const {data, error} = check(parser, values);
     return {
       output: data,
       errors: (error?.issues ?? []).reduceRight<FormikErrors<Values>>(

@@ -17,6 +17,7 @@ import {createFieldRules, type FieldRules} from '../utils/fieldRules';
 import {createFormat, type Format} from '../utils/format';
 import {useForm} from './useForm';
 import {useAppSelector} from './useStore';
+import {check} from '../rules/check';
 
 function paySchema({optional, money, whole}: FieldRules, currency: Currency) {
   return z.object({
@@ -83,7 +84,7 @@ export function useProfileForm(onSubmit: (draft: ProfileDraft) => unknown) {
     ...form,
     saved,
     /** Read on its own, so that a mistake further down does not hide it. */
-    pay: payParser.safeParse(values).data,
+    pay: check(payParser, values).data,
     /** In the currency being chosen. */
     format,
     /** What the return and the threshold fall back to when left blank. */

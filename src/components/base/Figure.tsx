@@ -1,35 +1,21 @@
-import {useState} from 'react';
-import {
-  PixelRatio,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
-import {MAX_FONT_SCALE, typeScale} from '../../styles';
+import {StyleSheet, View} from 'react-native';
+import {typeScale, useDisplay} from '../../styles';
 import {Text, type TextProps} from './Text';
-
-/** The text's width in ems, a little over for Geist at any weight. */
-function widthInEms(text: string): number {
-  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
-  return (
-    text.length * 0.66 -
-    count(/[\s.,'’]/g) * 0.36 +
-    count(/[%₩\u2e80-\uffff]/g) * 0.36
-  );
-}
+import {useWidth} from '../../hooks/useWidth';
+import {widthInEms} from '../../utils/textWidth';
 
 /** The largest size, up to the variant's own, at which the text fits the view that takes `onLayout`. */
 export function useFittedType(
   text: string,
   variant: keyof typeof typeScale = 'figure',
 ) {
-  const [width, setWidth] = useState(0);
+  const {width, onLayout} = useWidth();
+  const {textScale} = useDisplay();
   const {fontSize, lineHeight} = typeScale[variant];
   const fitting = width > 0 ? width / (widthInEms(text) * fontSize) : Infinity;
-  const scale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE, fitting);
+  const scale = Math.min(textScale, fitting);
   return {
-    onLayout: (event: LayoutChangeEvent) =>
-      setWidth(event.nativeEvent.layout.width),
+    onLayout,
     size: {
       fontSize: fontSize * scale,
       lineHeight: lineHeight * Math.max(1, scale),

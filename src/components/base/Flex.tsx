@@ -1,23 +1,18 @@
-import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
-import {layout, space} from '../../styles';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {layout, space, stylesFrom} from '../../styles';
 
 interface FlexProps extends ViewProps {
-  gap?: keyof typeof space | 'none';
-  align?: ViewStyle['alignItems'];
+  gap?: keyof typeof gaps;
+  align?: keyof typeof aligns;
   /** Takes the room that its siblings leave. */
   fill?: boolean;
 }
 
 export function Stack({gap = 'sm', align, fill, style, ...props}: FlexProps) {
-  const spacing = gap === 'none' ? undefined : space[gap];
   return (
     <View
       {...props}
-      style={[
-        {rowGap: spacing, columnGap: spacing, alignItems: align},
-        fill && layout.fill,
-        style,
-      ]}
+      style={[gaps[gap], align && aligns[align], fill && layout.fill, style]}
     />
   );
 }
@@ -37,6 +32,19 @@ export function Row({
     />
   );
 }
+
+const gaps = stylesFrom({...space, none: 0}, gap => ({
+  rowGap: gap,
+  columnGap: gap,
+}));
+
+const aligns = StyleSheet.create({
+  center: {alignItems: 'center'},
+  stretch: {alignItems: 'stretch'},
+  baseline: {alignItems: 'baseline'},
+  'flex-start': {alignItems: 'flex-start'},
+  'flex-end': {alignItems: 'flex-end'},
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

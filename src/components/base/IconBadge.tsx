@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {layout, useTheme, type Tint} from '../../styles';
+import {layout, useFills, type Tint} from '../../styles';
 import {Icon, type IconName} from './Icon';
 
 export function IconBadge({
@@ -11,19 +11,16 @@ export function IconBadge({
   tint: Tint;
   size?: number;
 }) {
-  const {tints} = useTheme();
+  const fills = useFills();
   return (
     <View
       style={[
         layout.centred,
-        {
-          width: size,
-          height: size,
-          borderRadius: size / 2,
-          backgroundColor: tints[tint].fill,
-        },
+        layout.round,
+        fills[tint],
+        {width: size, height: size},
       ]}>
-      <Icon name={icon} size={Math.round(size / 2)} color={tint} />
+      <Icon fixed name={icon} size={Math.round(size / 2)} color={tint} />
     </View>
   );
 }

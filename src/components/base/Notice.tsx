@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radius, space, useTheme, type Tint} from '../../styles';
+import {radius, space, useFills, type Tint} from '../../styles';
 import {Stack} from './Flex';
 import {Icon, type IconName} from './Icon';
 import {RichText, type RichMessage} from './RichText';
@@ -14,8 +14,7 @@ type NoticeProps = {icon: IconName; tint: Tint; children?: ReactNode} & (
 
 /** A tinted box with one finding. With `onPress` it leads somewhere. */
 export function Notice({icon, tint, message, onPress, children}: NoticeProps) {
-  const {tints} = useTheme();
-  const style = [styles.notice, {backgroundColor: tints[tint].fill}];
+  const style = [styles.notice, useFills()[tint]];
   const content = (
     <>
       <Icon name={icon} color={tint} />

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {layout, radius, space, useTheme, type Tint} from '../../styles';
+import {layout, radius, space, useFills, type Tint} from '../../styles';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -12,9 +12,9 @@ export function Pill({
   tint: Tint;
   icon?: IconName;
 }) {
-  const {tints} = useTheme();
+  const fills = useFills();
   return (
-    <View style={[styles.pill, {backgroundColor: tints[tint].fill}]}>
+    <View style={[styles.pill, fills[tint]]}>
       {icon && <Icon name={icon} size={13} color={tint} />}
       <Text
         variant="caption"

@@ -1,37 +1,30 @@
-import {memo} from 'react';
+import glyphs from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import {useTranslation} from 'react-i18next';
-import {layout} from '../../styles';
+import {Text as NativeText, View} from 'react-native';
+import {layout, useInks} from '../../styles';
 import {Row} from './Flex';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
-export const Stars = memo(function StarRow({
-  value,
-  size = 13,
-}: {
-  value: number;
-  size?: number;
-}) {
+const STAR = String.fromCodePoint(glyphs.star);
+
+/** One run of text, because a list draws these in every row. */
+export function Stars({value, size = 13}: {value: number; size?: number}) {
   const {t} = useTranslation();
+  const inks = useInks();
   return (
-    <Row
-      gap="none"
-      accessible
-      role="img"
-      aria-label={t('common.stars', {count: value})}>
-      {LEVELS.map(level => (
-        <Icon
-          key={level}
-          name="star"
-          size={size}
-          color={level <= value ? 'star' : 'rule'}
-        />
-      ))}
-    </Row>
+    <View accessible role="img" aria-label={t('common.stars', {count: value})}>
+      <Icon name="star" size={size} color="star">
+        {STAR.repeat(value - 1)}
+        <NativeText style={inks.rule}>
+          {STAR.repeat(LEVELS.length - value)}
+        </NativeText>
+      </Icon>
+    </View>
   );
-});
+}
 
 export function StarPicker({
   label,

@@ -5,10 +5,10 @@ import {
 } from 'react-native';
 import {
   fonts,
-  inkOf,
   MAX_FONT_SCALE,
+  stylesFrom,
   typeScale,
-  useTheme,
+  useInks,
   type Ink,
 } from '../../styles';
 
@@ -27,15 +27,16 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const theme = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         variants[variant],
-        {color: inkOf(theme, color), textAlign: align},
-        weight && {fontFamily: fonts[weight]},
+        inks[color],
+        align && aligns[align],
+        weight && weights[weight],
         style,
       ]}
     />
@@ -43,3 +44,8 @@ export function Text({
 }
 
 const variants = StyleSheet.create(typeScale);
+const weights = stylesFrom(fonts, fontFamily => ({fontFamily}));
+const aligns = StyleSheet.create({
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});

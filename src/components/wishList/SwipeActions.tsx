@@ -32,6 +32,13 @@ export type OpenRow = RefObject<RefObject<SwipeableMethods | null> | null>;
 
 export const closeRow = (openRow: OpenRow) => openRow.current?.current?.close();
 
+function takeTurn(openRow: OpenRow, row: OpenRow['current']) {
+  if (openRow.current !== row) {
+    closeRow(openRow);
+  }
+  openRow.current = row;
+}
+
 // Swipeable is costly to render, so a reused row hands it new content through a context instead of props.
 const Slots = createContext<{children?: ReactNode; buttons?: ReactNode}>({});
 const Slot = ({name}: {name: 'children' | 'buttons'}) =>
@@ -44,7 +51,7 @@ interface SwipeActionsProps {
   actions: readonly RowAction[];
   onAction(action: RowAction): void;
   openRow: OpenRow;
-  children: ReactNode;
+  children(swiped: boolean): ReactNode;
 }
 
 export function SwipeActions({
@@ -67,10 +74,7 @@ export function SwipeActions({
 
   const conceal = useCallback(() => setRevealed(false), [setRevealed]);
   const reveal = useCallback(() => {
-    if (openRow.current !== row) {
-      closeRow(openRow);
-    }
-    openRow.current = row;
+    takeTurn(openRow, row);
     setRevealed(true);
   }, [openRow, setRevealed]);
 
@@ -124,7 +128,9 @@ export function SwipeActions({
     ),
     [revealed, reveal, conceal, styles],
   );
-  return <Slots value={{children, buttons}}>{swipeable}</Slots>;
+  return (
+    <Slots value={{children: children(revealed), buttons}}>{swipeable}</Slots>
+  );
 }
 
 const useStyles = themedStyles(({colors, shadows}) => ({

@@ -1,6 +1,6 @@
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native-gesture-handler';
+import {Pressable} from 'react-native';
 import type {Item} from '../../rules/records';
 import {actionsFor, type RowAction} from '../../rules/wishList/actions';
 import {useFormat} from '../../hooks/useFormat';
@@ -28,37 +28,45 @@ export const WishRow = memo(function SwipeableWish({
   const label = useWishLabel(item);
   const actions = actionsFor(item, today);
   const {status, coolingUntil} = item;
+  const spokenActions = useMemo(
+    () => actions.map(name => ({name, label: t(`common.${name}`)})),
+    [actions, t],
+  );
   return (
     <SwipeActions
       subject={item}
       actions={actions}
       openRow={openRow}
       onAction={action => onAction(action, item)}>
-      <Pressable
-        role="button"
-        aria-label={label}
-        accessibilityHint={
-          status === 'cooling' && coolingUntil
-            ? t('wishList.until', {time: format.weekdayAndTime(coolingUntil)})
-            : undefined
-        }
-        accessibilityActions={actions.map(name => ({
-          name,
-          label: t(`common.${name}`),
-        }))}
-        onAccessibilityAction={({nativeEvent}) => {
-          const action = actions.find(name => name === nativeEvent.actionName);
-          if (action) {
-            onAction(action, item);
+      {swiped => (
+        <Pressable
+          role="button"
+          aria-label={label}
+          accessibilityHint={
+            status === 'cooling' && coolingUntil
+              ? t('wishList.until', {time: format.weekdayAndTime(coolingUntil)})
+              : undefined
           }
-        }}
-        onPress={() => {
-          closeRow(openRow);
-          onOpen(item);
-        }}
-        style={({pressed}) => [styles.row, pressed && styles.pressed]}>
-        <WishSummary item={item} wage={wage} today={today} />
-      </Pressable>
+          accessibilityActions={spokenActions}
+          onAccessibilityAction={({nativeEvent}) => {
+            const action = actions.find(
+              name => name === nativeEvent.actionName,
+            );
+            if (action) {
+              onAction(action, item);
+            }
+          }}
+          onPress={() => {
+            // A swipe can end as a press. Gesture Handler's Pressable tells them apart, at twice the cost of a reused row.
+            if (!swiped) {
+              closeRow(openRow);
+              onOpen(item);
+            }
+          }}
+          style={({pressed}) => [styles.row, pressed && styles.pressed]}>
+          <WishSummary item={item} wage={wage} today={today} />
+        </Pressable>
+      )}
     </SwipeActions>
   );
 });
@@ -66,6 +74,8 @@ export const WishRow = memo(function SwipeableWish({
 const useStyles = themedStyles(({colors, tints}) => ({
   row: {
     flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
     paddingHorizontal: 14,
     paddingVertical: space.md,
     borderRadius: radius.card,

@@ -4,7 +4,7 @@ import {useFormat} from '../../hooks/useFormat';
 import type {LocalDate} from '../../rules/calendar';
 import {hoursDecided, hoursOfWork} from '../../rules/cost/hours';
 import {isOpen, type Item, type Wage} from '../../rules/records';
-import {layout} from '../../styles';
+import {useDisplay} from '../../styles';
 import {Row, Stack, Stars, Text} from '../base';
 import {Countdown} from '../items/Countdown';
 import {ItemBadge} from '../items/ItemBadge';
@@ -19,28 +19,37 @@ export interface WishSummaryProps {
 export function useWishLabel({name, price, desire, status}: Item): string {
   const {t} = useTranslation();
   const format = useFormat();
-  return [
-    name,
-    format.money(price),
-    t('common.stars', {count: desire}),
-    t(`common.status.${status}`),
-  ].join(', ');
+  const stars = t('common.stars', {count: desire});
+  const standing = t(`common.status.${status}`);
+  return [name, format.money(price), stars, standing].join(', ');
 }
 
+/** The content of a row: the badge, and the words beside it. */
 export function WishSummary({item, wage, today}: WishSummaryProps) {
   const format = useFormat();
+  const {cramped} = useDisplay();
   const hours = isOpen(item)
     ? wage && hoursOfWork(item.price, wage)
     : hoursDecided([item], wage);
+  const work = hours && (
+    <Text variant="caption" color="secondary" style={styles.atEnd}>
+      {format.hours(hours)}
+    </Text>
+  );
   return (
-    <Row fill gap="md">
+    <>
       <ItemBadge item={item} />
       <Stack fill gap="xs">
-        <Row spread wrap align="flex-start" style={styles.line}>
-          <Text numberOfLines={3} style={styles.name}>
+        <Row wrap align="baseline" style={styles.line}>
+          <Text
+            numberOfLines={3}
+            style={cramped ? styles.nameAlone : styles.name}>
             {item.name}
           </Text>
-          <Text style={layout.shrink}>{format.money(item.price)}</Text>
+          <Text style={!cramped && styles.atEnd}>
+            {format.money(item.price)}
+          </Text>
+          {cramped && work}
         </Row>
         <Row wrap style={styles.line}>
           <Stars value={item.desire} />
@@ -51,19 +60,16 @@ export function WishSummary({item, wage, today}: WishSummaryProps) {
               {format.day(item.decidedOn, today)}
             </Text>
           )}
-          {hours && (
-            <Text variant="caption" color="secondary" style={styles.hours}>
-              {format.hours(hours)}
-            </Text>
-          )}
+          {!cramped && work}
         </Row>
       </Stack>
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   line: {minHeight: 22, rowGap: 2, alignContent: 'center'},
   name: {flexGrow: 1, flexBasis: '52%'},
-  hours: {marginLeft: 'auto'},
+  nameAlone: {width: '100%'},
+  atEnd: {marginLeft: 'auto'},
 });

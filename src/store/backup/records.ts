@@ -3,10 +3,11 @@ import * as z from 'zod';
 import type {Timestamp} from '../../rules/calendar';
 import {timestampSchema} from '../../rules/records/values';
 import {groupByMonth} from '../itemsByMonth';
-import {check, FORMAT_VERSION, userRecords} from '../persist/format';
+import {FORMAT_VERSION, userRecords} from '../persist/format';
 import type {UserData} from '../userData';
 import {MAX_ITEMS, MAX_RECORDS_BYTES, Refusal} from './refusal';
 import {findRepeated, withoutLooseEnds} from './references';
+import {check} from '../../rules/check';
 
 export const RECORDS_ENTRY = 'afterwant.json';
 export const PHOTOS_ENTRY = 'photos/';

@@ -26,7 +26,3 @@ export const userRecords = {
   sandboxes: sandboxSetSchema.array(),
   scenarioRuns: scenarioRunSchema.array(),
 };
-
-/** For the short lists, generating code at every launch would cost more than it saves. */
-export const check = <Value>(schema: z.ZodType<Value>, value: unknown) =>
-  schema.safeParse(value, {jitless: true});

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import type {KeyValueStorage} from '../../services/storage';
-import {check, FORMAT_VERSION} from './format';
+import {FORMAT_VERSION} from './format';
 import type {Page} from './pages';
+import {check} from '../../rules/check';
 
 export type LoadFault = 'unreadable' | 'damaged' | 'newer';
 
