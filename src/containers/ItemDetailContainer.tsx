@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {useWhatIf} from '../components/whatIf/useWhatIf';
+import {useWhatIf} from '../hooks/useWhatIf';
 import {useAddToSandbox} from '../hooks/useAddToSandbox';
 import {useDecisions} from '../hooks/useDecisions';
 import {useRouteItem} from '../hooks/useRouteItem';

@@ -1,6 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
-import {BackHandler, Platform} from 'react-native';
+import {useState} from 'react';
 import {useConfirmDiscard} from '../hooks/useOverlays';
 import {useProfileForm} from '../hooks/useProfileForm';
 import {useAppDispatch} from '../hooks/useStore';
@@ -11,6 +9,7 @@ import {
 } from '../screens/OnboardingScreen';
 import {settingsChanged} from '../store/slices/settings';
 import {saveProfile} from '../store/thunks/profile';
+import {useAndroidBack} from '../hooks/useAndroidBack';
 
 export function OnboardingContainer({navigation}: StackProps<'Onboarding'>) {
   const dispatch = useAppDispatch();
@@ -22,25 +21,15 @@ export function OnboardingContainer({navigation}: StackProps<'Onboarding'>) {
     finish();
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || step === 'welcome') {
-        return undefined;
-      }
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStep('welcome');
-        return true;
-      });
-      return () => back.remove();
-    }, [step]),
-  );
+  const backToWelcome = () => setStep('welcome');
+  useAndroidBack(step !== 'welcome', backToWelcome);
 
   return (
     <OnboardingScreen
       step={step}
       form={form}
       onContinue={step === 'welcome' ? () => setStep('profile') : form.submit}
-      onBack={() => setStep('welcome')}
+      onBack={backToWelcome}
       onSkip={async () => {
         if (!form.dirty || (await confirmDiscard())) {
           finish();

@@ -1,6 +1,7 @@
 import {daysOfSaving, goalGap, isUnfinished} from './cost/goals';
 import {hoursDecided} from './cost/hours';
 import {smaller, sum, type Decimal} from './money';
+import {totalPrice} from './prices';
 import type {BlockedItem, Goal} from './records';
 
 export interface GoalOffer {
@@ -24,7 +25,7 @@ export function blockOutcome(
   items: readonly BlockedItem[],
   goals: readonly Goal[],
 ): BlockOutcome {
-  const total = sum(items.map(({price}) => price));
+  const total = totalPrice(items);
   const kept = {total, hours: hoursDecided(items)};
   const deposits = items.flatMap(({goalDeposit}) => goalDeposit ?? []);
   const funded = goals.find(({id}) => id === deposits[0]?.goalId);

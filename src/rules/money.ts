@@ -42,4 +42,9 @@ export function smaller(a: BaseDecimal.Value, b: BaseDecimal.Value): Decimal {
   return Precise.min(a, b);
 }
 
+/** Adds to a running figure, or takes back from it. It may have been edited since, so it stops at zero. */
+export function adjusted(figure: Money, by: Money, sign: 1 | -1): Money {
+  return money(larger(decimal(by).times(sign).plus(figure), 0));
+}
+
 export const ZERO = money(0);

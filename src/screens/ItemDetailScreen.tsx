@@ -18,7 +18,7 @@ import {VerdictNotice} from '../components/cost/VerdictNotice';
 import {Countdown} from '../components/items/Countdown';
 import {DecisionButtons} from '../components/items/DecisionButtons';
 import {WishCard} from '../components/items/WishCard';
-import type {WhatIfState} from '../components/whatIf/useWhatIf';
+import type {WhatIfState} from '../hooks/useWhatIf';
 import {WhatIfPanel} from '../components/whatIf/WhatIfPanel';
 import {useFormat} from '../hooks/useFormat';
 import type {Finances} from '../rules/cost/simulation';

@@ -3,7 +3,7 @@ import {BandMessage} from '../components/backup/BandMessage';
 import {JobProgress} from '../components/backup/JobProgress';
 import {Problem} from '../components/backup/Problem';
 import {RestoreCard} from '../components/backup/RestoreCard';
-import {Button, Card, CardHeader, Screen, Text} from '../components/base';
+import {Button, Screen, Text, TitledCard} from '../components/base';
 import type {FileJob} from '../hooks/useFileJob';
 import type {Restore} from '../hooks/useRestore';
 import type {LoadFault} from '../store/persist/rows';
@@ -46,12 +46,10 @@ export function RecoveryScreen({
         label={t('common.retry')}
         onPress={onRetry}
       />
-      <Card>
-        <CardHeader
-          icon="share-outline"
-          tint="blue"
-          title={t('recovery.export.title')}
-        />
+      <TitledCard
+        icon="share-outline"
+        tint="blue"
+        title={t('recovery.export.title')}>
         <Text variant="small" color="secondary">
           {t('recovery.export.about')}
         </Text>
@@ -67,7 +65,7 @@ export function RecoveryScreen({
             onPress={onExport}
           />
         )}
-      </Card>
+      </TitledCard>
       <RestoreCard {...restore} />
       <Button
         variant="dangerLink"

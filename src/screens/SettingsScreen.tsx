@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   Button,
+  ChoiceRow,
   ListGroup,
   ListRow,
   Mark,
@@ -13,7 +14,6 @@ import {
   SwitchRow,
   Text,
 } from '../components/base';
-import {ChoiceRow} from '../components/settings/ChoiceRow';
 import type {Settings} from '../rules/records';
 import {space} from '../styles';
 import {APP_VERSION} from '../version';

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
+  AddCard,
   Button,
   Chip,
   EmptyState,
@@ -10,7 +11,6 @@ import {
   Screen,
   Text,
 } from '../components/base';
-import {AddCard} from '../components/settings/AddCard';
 import {substituteTitle} from '../components/settings/substituteTitle';
 import {substituteIcon} from '../components/settings/substituteIcon';
 import {useFormat} from '../hooks/useFormat';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {FileJob} from '../../hooks/useFileJob';
 import type {Contents} from '../../store/backup/contents';
-import {Button, Card, CardHeader, Text} from '../base';
+import {Button, Text, TitledCard} from '../base';
 import {ContentsGrid} from './ContentsGrid';
 import {JobProgress} from './JobProgress';
 import {Problem} from './Problem';
@@ -31,12 +31,10 @@ export function BackUpCard({contents, job, onBackUp}: BackUpCardProps) {
   const failure = failureOf(job);
   const withPhotos = failure !== 'tooManyPhotos';
   return (
-    <Card>
-      <CardHeader
-        icon="archive-outline"
-        tint="indigo"
-        title={t('backup.make.title')}
-      />
+    <TitledCard
+      icon="archive-outline"
+      tint="indigo"
+      title={t('backup.make.title')}>
       <Text variant="small" color="secondary">
         {t('backup.make.about')}
       </Text>
@@ -53,6 +51,6 @@ export function BackUpCard({contents, job, onBackUp}: BackUpCardProps) {
           onPress={() => onBackUp({withPhotos})}
         />
       )}
-    </Card>
+    </TitledCard>
   );
 }

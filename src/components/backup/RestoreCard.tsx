@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Restore} from '../../hooks/useRestore';
-import {Button, Card, CardHeader, Text} from '../base';
+import {Button, Text, TitledCard} from '../base';
 import {Problem} from './Problem';
 import {RestoreSheet} from './RestoreSheet';
 import {useLimits} from './useLimits';
@@ -15,12 +15,10 @@ export function RestoreCard({
   const {t} = useTranslation();
   const limits = useLimits();
   return (
-    <Card>
-      <CardHeader
-        icon="folder-open-outline"
-        tint="green"
-        title={t('backup.restore.title')}
-      />
+    <TitledCard
+      icon="folder-open-outline"
+      tint="green"
+      title={t('backup.restore.title')}>
       <Text variant="small" color="secondary">
         {t('backup.restore.about')}
       </Text>
@@ -41,6 +39,6 @@ export function RestoreCard({
         onPress={onChoose}
       />
       {preview && <RestoreSheet {...preview} job={job} />}
-    </Card>
+    </TitledCard>
   );
 }

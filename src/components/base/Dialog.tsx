@@ -1,18 +1,12 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import type {ConfirmRequest} from '../../hooks/useOverlays';
 import {layout, radius, space, themedStyles} from '../../styles';
 import {Button} from './Button';
 import {Row, Stack} from './Flex';
 import {Text} from './Text';
+import {takeAndroidBack} from '../../utils/androidBack';
 
 export interface DialogProps extends ConfirmRequest {
   onAnswer(confirmed: boolean): void;
@@ -30,14 +24,7 @@ export function Dialog({
   const styles = useStyles();
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onAnswer(false);
-      return true;
-    });
-    return () => back.remove();
+    return takeAndroidBack(() => onAnswer(false));
   }, [onAnswer]);
   return (
     <View style={[StyleSheet.absoluteFill, layout.centred, styles.scrim]}>

@@ -3,10 +3,16 @@ import {useFormat} from '../../hooks/useFormat';
 import type {Month} from '../../rules/calendar';
 import type {Budget} from '../../rules/cost/squeeze';
 import {budgetProgress} from '../../rules/progress';
-import {Button, EmptyState, Notice, Row, Text} from '../base';
-import {AddCard} from '../settings/AddCard';
+import {
+  AddCard,
+  Button,
+  EmptyState,
+  Notice,
+  Row,
+  Text,
+  TotalCard,
+} from '../base';
 import {ProgressCard} from './ProgressCard';
-import {TotalCard} from './TotalCard';
 
 export function BudgetTotal({budgets}: {budgets: readonly Budget[]}) {
   const {t} = useTranslation();
@@ -14,12 +20,12 @@ export function BudgetTotal({budgets}: {budgets: readonly Budget[]}) {
   const {limit, spent, left, over} = budgetProgress(budgets);
   return (
     <TotalCard
-      title={t(
+      label={t(
         over.isZero()
           ? 'budgets.category.leftThisMonth'
           : 'budgets.category.overThisMonth',
       )}
-      figure={money(over.isZero() ? left : over)}
+      amount={over.isZero() ? left : over}
       notes={[
         t('budgets.category.spentAmount', {amount: money(spent)}),
         t('budgets.category.limitAmount', {amount: money(limit)}),

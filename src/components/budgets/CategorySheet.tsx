@@ -13,8 +13,15 @@ import {
 } from '../../rules/records';
 import type {FieldRules} from '../../utils/fieldRules';
 import {nextKey} from '../../utils/nextKey';
-import {Chip, Field, MoneyField, Row, TextField} from '../base';
-import {EditorSheet, type EditorActions} from '../settings/EditorSheet';
+import {
+  Chip,
+  type EditorActions,
+  EditorSheet,
+  Field,
+  MoneyField,
+  Row,
+  TextField,
+} from '../base';
 import {BadgePicker} from './BadgePicker';
 
 interface CategorySheetProps extends EditorActions {

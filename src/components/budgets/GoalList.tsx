@@ -2,10 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {goalProgress, monthsToReach} from '../../rules/progress';
 import type {Goal} from '../../rules/records';
-import {Button, EmptyState} from '../base';
-import {AddCard} from '../settings/AddCard';
+import {AddCard, Button, EmptyState, TotalCard} from '../base';
 import {ProgressCard} from './ProgressCard';
-import {TotalCard} from './TotalCard';
 
 export function GoalTotal({goals}: {goals: readonly Goal[]}) {
   const {t} = useTranslation();
@@ -13,8 +11,8 @@ export function GoalTotal({goals}: {goals: readonly Goal[]}) {
   const {saved, gap, monthly} = goalProgress(goals);
   return (
     <TotalCard
-      title={t('budgets.goal.savedSoFar')}
-      figure={money(saved)}
+      label={t('budgets.goal.savedSoFar')}
+      amount={saved}
       notes={[
         t('budgets.goal.toGo', {amount: money(gap)}),
         t('budgets.goal.perMonth', {amount: money(monthly)}),

@@ -6,8 +6,7 @@ import {ZERO} from '../../rules/money';
 import type {Goal} from '../../rules/records';
 import type {FieldRules} from '../../utils/fieldRules';
 import {nextKey} from '../../utils/nextKey';
-import {MoneyField, TextField} from '../base';
-import {EditorSheet, type EditorActions} from '../settings/EditorSheet';
+import {type EditorActions, EditorSheet, MoneyField, TextField} from '../base';
 
 interface GoalSheetProps extends EditorActions {
   goal?: Goal;

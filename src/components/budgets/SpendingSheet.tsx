@@ -8,8 +8,7 @@ import type {Category} from '../../rules/records';
 import type {SpentFigure} from '../../store/thunks/spending';
 import type {FieldRules} from '../../utils/fieldRules';
 import {nextKey} from '../../utils/nextKey';
-import {IconBadge, MoneyField, Text} from '../base';
-import {EditorSheet} from '../settings/EditorSheet';
+import {EditorSheet, IconBadge, MoneyField, Text} from '../base';
 
 interface SpendingSheetProps {
   month: Month;

@@ -5,8 +5,7 @@ import {useFormat} from '../../hooks/useFormat';
 import type {BalanceSuggestion} from '../../rules/balance';
 import type {Money} from '../../rules/money';
 import type {FieldRules} from '../../utils/fieldRules';
-import {MoneyField, Notice} from '../base';
-import {EditorSheet} from '../settings/EditorSheet';
+import {EditorSheet, MoneyField, Notice} from '../base';
 
 interface BalanceSheetProps {
   suggestion?: BalanceSuggestion;

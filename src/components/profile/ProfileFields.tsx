@@ -6,14 +6,13 @@ import {LAST_PAYDAY} from '../../rules/limits';
 import {profileSchema} from '../../rules/records';
 import {nextKey} from '../../utils/nextKey';
 import {
-  Card,
-  CardHeader,
+  ChoiceRow,
   Choices,
   ListGroup,
   MoneyField,
   TextField,
+  TitledCard,
 } from '../base';
-import {ChoiceRow} from '../settings/ChoiceRow';
 import {CurveNeeds} from './CurveNeeds';
 
 interface ProfileFieldsProps {
@@ -42,13 +41,11 @@ export function ProfileFields({form, withThreshold}: ProfileFieldsProps) {
         />
       </ListGroup>
 
-      <Card>
-        <CardHeader
-          icon="time-outline"
-          tint="indigo"
-          title={t('profile.groups.work.title')}
-          note={t('profile.groups.work.note')}
-        />
+      <TitledCard
+        icon="time-outline"
+        tint="indigo"
+        title={t('profile.groups.work.title')}
+        note={t('profile.groups.work.note')}>
         <Choices
           grow
           label={t('profile.modes.label')}
@@ -72,15 +69,13 @@ export function ProfileFields({form, withThreshold}: ProfileFieldsProps) {
           {...field('hoursPerMonth')}
           {...nextKey(form, 'balance')}
         />
-      </Card>
+      </TitledCard>
 
-      <Card>
-        <CardHeader
-          icon="pulse-outline"
-          tint="blue"
-          title={t('profile.groups.cash.title')}
-          note={t('profile.groups.cash.note')}
-        />
+      <TitledCard
+        icon="pulse-outline"
+        tint="blue"
+        title={t('profile.groups.cash.title')}
+        note={t('profile.groups.cash.note')}>
         <MoneyField
           signed
           label={t('profile.fields.balance')}
@@ -114,14 +109,12 @@ export function ProfileFields({form, withThreshold}: ProfileFieldsProps) {
           {...field('everydaySpending')}
         />
         <CurveNeeds values={values} />
-      </Card>
+      </TitledCard>
 
-      <Card>
-        <CardHeader
-          icon="options-outline"
-          tint="amber"
-          title={t('profile.groups.assumptions')}
-        />
+      <TitledCard
+        icon="options-outline"
+        tint="amber"
+        title={t('profile.groups.assumptions')}>
         <TextField
           inputMode="decimal"
           suffix="%"
@@ -138,7 +131,7 @@ export function ProfileFields({form, withThreshold}: ProfileFieldsProps) {
             {...field('largeThreshold')}
           />
         )}
-      </Card>
+      </TitledCard>
     </FormatContext>
   );
 }

@@ -2,13 +2,13 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
-import {sum} from '../../rules/money';
 import type {DecidedItem} from '../../rules/records';
 import {newestFirst} from '../../rules/report/monthReport';
 import {space} from '../../styles';
 import {ListGroup, ListRow, LongList, SectionHeader, Sheet} from '../base';
 import {ItemBadge} from '../items/ItemBadge';
 import type {Breakdown, ItemGroup} from './view';
+import {totalPrice} from '../../rules/prices';
 
 const isGroup = (row: ItemGroup | DecidedItem) => 'items' in row;
 
@@ -44,7 +44,7 @@ export function BreakdownSheet({
             {isGroup(row) ? (
               <SectionHeader
                 title={row.title}
-                note={format.money(sum(row.items.map(({price}) => price)))}
+                note={format.money(totalPrice(row.items))}
                 count={row.items.length}
               />
             ) : (

@@ -4,12 +4,11 @@ import {layout} from '../../styles';
 import {
   Bar,
   Button,
-  Card,
-  CardHeader,
   Icon,
   Row,
   Stack,
   Text,
+  TitledCard,
   Touchable,
   ValueRow,
 } from '../base';
@@ -60,12 +59,7 @@ export function CutsCard({
 }: CutsCardProps) {
   const {t} = useTranslation();
   return (
-    <Card>
-      <CardHeader
-        icon="cut-outline"
-        tint="red"
-        title={t('report.cuts.title')}
-      />
+    <TitledCard icon="cut-outline" tint="red" title={t('report.cuts.title')}>
       {rows.map(cut => (
         <CutRow
           key={cut.categoryId}
@@ -90,6 +84,6 @@ export function CutsCard({
           />
         </>
       ) : null}
-    </Card>
+    </TitledCard>
   );
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Card, CardHeader} from '../base';
+import {TitledCard} from '../base';
 import {ChartButton} from './ChartButton';
 import {ColumnChart} from './ColumnChart';
 import type {Breakdown, ColumnChartView} from './view';
@@ -12,15 +12,13 @@ interface TrendCardProps {
 export function TrendCard({trend, onOpen}: TrendCardProps) {
   const {t} = useTranslation();
   return (
-    <Card>
-      <CardHeader
-        icon="shield-checkmark-outline"
-        tint="green"
-        title={t('report.trend.title')}
-      />
+    <TitledCard
+      icon="shield-checkmark-outline"
+      tint="green"
+      title={t('report.trend.title')}>
       <ChartButton chart={trend} onOpen={onOpen}>
         <ColumnChart chart={trend} />
       </ChartButton>
-    </Card>
+    </TitledCard>
   );
 }

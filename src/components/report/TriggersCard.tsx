@@ -1,6 +1,6 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, CardHeader, Divider, Notice} from '../base';
+import {Divider, Notice, TitledCard} from '../base';
 import {ChartButton} from './ChartButton';
 import {ColumnChart} from './ColumnChart';
 import {SourceBars} from './SourceBars';
@@ -17,12 +17,10 @@ export function TriggersCard({
 }: TriggersCardProps) {
   const {t} = useTranslation();
   return (
-    <Card>
-      <CardHeader
-        icon="flash-outline"
-        tint="amber"
-        title={t('report.triggers.title')}
-      />
+    <TitledCard
+      icon="flash-outline"
+      tint="amber"
+      title={t('report.triggers.title')}>
       <Notice icon="bulb-outline" tint="indigo" message={finding} />
       <ChartButton chart={sources} onOpen={onOpen}>
         <SourceBars rows={sources.rows} />
@@ -35,6 +33,6 @@ export function TriggersCard({
           </ChartButton>
         </Fragment>
       ))}
-    </Card>
+    </TitledCard>
   );
 }

@@ -1,20 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
-import type {Amount} from '../../rules/money';
 import type {RunOf, ScenarioType} from '../../rules/records';
-import {layout} from '../../styles';
 import {
-  BandCard,
   Card,
   Disclosure,
-  Divider,
-  Figure,
   IconButton,
-  Row,
   Screen,
-  Stack,
   Text,
+  TotalCard,
+  type TotalCardProps,
   Working,
   type WorkingStep,
 } from '../base';
@@ -30,7 +25,7 @@ export interface ResultProps<Type extends ScenarioType> extends RunActions {
 }
 
 interface ResultPageProps extends ResultProps<ScenarioType> {
-  headline: {label: string; amount: Amount; notes: (string | undefined)[]};
+  headline: TotalCardProps;
   working: readonly WorkingStep[];
   footer?: ReactNode;
   children: ReactNode;
@@ -67,28 +62,7 @@ export function ResultPage({
           />
         </>
       }
-      hero={
-        <BandCard testID="scenario-headline">
-          <Stack gap="xs">
-            <Text variant="overline" color="onBand">
-              {headline.label}
-            </Text>
-            <Figure color="onBand">{format.money(headline.amount)}</Figure>
-          </Stack>
-          <Divider onBand />
-          <Row spread wrap>
-            {headline.notes.filter(Boolean).map(note => (
-              <Text
-                key={note}
-                variant="small"
-                color="onBand"
-                style={layout.shrink}>
-                {note}
-              </Text>
-            ))}
-          </Row>
-        </BandCard>
-      }>
+      hero={<TotalCard testID="scenario-headline" {...headline} />}>
       {children}
       <Card>
         <Disclosure label={t('common.working')}>

@@ -5,8 +5,7 @@ import {useFormat} from '../../hooks/useFormat';
 import type {Money} from '../../rules/money';
 import type {FieldRules} from '../../utils/fieldRules';
 import {nextKey} from '../../utils/nextKey';
-import {MoneyField, TextField} from '../base';
-import {EditorSheet, type EditorActions} from './EditorSheet';
+import {type EditorActions, EditorSheet, MoneyField, TextField} from '../base';
 
 export interface SubstituteDraft {
   name: string;

@@ -17,7 +17,7 @@ import {
   TextField,
 } from '../base';
 import {DayStepper} from '../cost/DayStepper';
-import {QUESTIONS, type WhatIfState} from './useWhatIf';
+import {QUESTIONS, type WhatIfState} from '../../hooks/useWhatIf';
 
 interface WhatIfPanelProps {
   whatIf: WhatIfState;

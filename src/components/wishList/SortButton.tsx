@@ -1,15 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {SORT_ORDERS, type SortOrder} from '../../rules/wishList/order';
-import {
-  Icon,
-  IconButton,
-  ListGroup,
-  ListRow,
-  Sheet,
-  type IconName,
-} from '../base';
+import {ChoiceSheet, IconButton, type IconName} from '../base';
 
 const ICONS: Record<SortOrder, IconName> = {
   newest: 'time-outline',
@@ -36,28 +28,17 @@ export function SortButton({
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <Sheet title={label} onClose={() => setChoosing(false)}>
-          <View role="radiogroup" aria-label={label}>
-            <ListGroup>
-              {SORT_ORDERS.map(option => (
-                <ListRow
-                  key={option}
-                  role="radio"
-                  aria-checked={option === order}
-                  icon={ICONS[option]}
-                  label={t(`wishList.sort.${option}`)}
-                  trailing={
-                    option === order && <Icon name="checkmark" color="link" />
-                  }
-                  onPress={() => {
-                    setChoosing(false);
-                    onChange(option);
-                  }}
-                />
-              ))}
-            </ListGroup>
-          </View>
-        </Sheet>
+        <ChoiceSheet
+          title={label}
+          options={SORT_ORDERS.map(value => ({
+            value,
+            icon: ICONS[value],
+            label: t(`wishList.sort.${value}`),
+          }))}
+          value={order}
+          onChange={onChange}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import {weekdayOf} from '../calendar';
-import {sum, type Decimal} from '../money';
+import {type Decimal} from '../money';
+import {totalPrice} from '../prices';
 import {SOURCES, type DecidedItem, type Source} from '../records';
 
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -43,7 +44,7 @@ function rank<Key>(
   const [top, ...rest] = [...new Set(itemKeys)]
     .map(key => {
       const items = decided.filter((_, index) => itemKeys[index] === key);
-      return {key, items, total: sum(items.map(({price}) => price))};
+      return {key, items, total: totalPrice(items)};
     })
     .sort(
       (a, b) =>

@@ -2,6 +2,7 @@ import {daysOfSaving, goalGap} from '../cost/goals';
 import {savingsGrowth} from '../cost/savings';
 import type {Currency} from '../currencies';
 import {decimal, money, smaller, sum, ZERO, type Money} from '../money';
+import {totalPrice} from '../prices';
 import type {BonusInputs, BonusResult, Goal, Profile, RunOf} from '../records';
 import {apportion, roundingFor} from './figures';
 
@@ -31,7 +32,7 @@ export function allocation({amount, shares, savings, wishes}: BonusInputs) {
   const parts = {
     toGoals: money(sum(shares.map(share => share.amount))),
     toSavings: savings ?? ZERO,
-    toWishes: money(sum(wishes.map(({price}) => price))),
+    toWishes: money(totalPrice(wishes)),
   };
   return {
     ...parts,

@@ -1,7 +1,8 @@
 import type {Month} from '../calendar';
 import type {Decimal} from '../money';
+import {totalPrice} from '../prices';
 import type {BlockedItem, BoughtItem, Item} from '../records';
-import {sortItems, totalPrice, type SortOrder} from './order';
+import {sortItems, type SortOrder} from './order';
 
 const STATUSES = ['considering', 'cooling', 'bought', 'blocked'] as const;
 

@@ -1,4 +1,5 @@
-import {MIN_COMPARED, type Item} from '../../rules/records';
+import {type Item} from '../../rules/records';
+import {withItems} from '../../rules/sandbox/sets';
 import type {UserData} from '../userData';
 
 type Records = Omit<UserData, 'items'> & {items: Item[]};
@@ -36,12 +37,12 @@ export function withoutLooseEnds(records: Records): Records {
         ? {...item, categoryId: undefined}
         : item,
     ),
-    sandboxes: records.sandboxes.flatMap(sandbox => {
-      const itemIds = [...new Set(sandbox.itemIds)].filter(id => items.has(id));
-      const chosenId = itemIds.find(id => id === sandbox.chosenId);
-      return itemIds.length < MIN_COMPARED
-        ? []
-        : {...sandbox, itemIds, chosenId};
-    }),
+    sandboxes: records.sandboxes.flatMap(
+      sandbox =>
+        withItems(
+          sandbox,
+          [...new Set(sandbox.itemIds)].filter(id => items.has(id)),
+        ) ?? [],
+    ),
   };
 }

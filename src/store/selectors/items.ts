@@ -1,6 +1,6 @@
 import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Month} from '../../rules/calendar';
-import {sum, type Decimal} from '../../rules/money';
+import {type Decimal} from '../../rules/money';
 import {
   isOpen,
   type BlockedItem,
@@ -12,6 +12,7 @@ import {findItem} from '../itemsByMonth';
 import {sameRecords} from '../lists';
 import type {RootState} from '../types';
 import {selectThisMonth} from './session';
+import {totalPrice} from '../../rules/prices';
 
 export interface MonthSummary {
   open: OpenItem[];
@@ -32,8 +33,8 @@ export const summariseMonth = weakMapMemoize(
       bought,
       blocked,
       unanswered: bought.filter(({regret}) => !regret),
-      boughtTotal: sum(bought.map(({price}) => price)),
-      blockedTotal: sum(blocked.map(({price}) => price)),
+      boughtTotal: totalPrice(bought),
+      blockedTotal: totalPrice(blocked),
     };
   },
 );

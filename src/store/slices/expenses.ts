@@ -1,6 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {monthOf, type Month} from '../../rules/calendar';
-import {decimal, larger, money, ZERO, type Money} from '../../rules/money';
+import {adjusted, ZERO, type Money} from '../../rules/money';
 import type {Category, Expense} from '../../rules/records';
 import {
   categoryDeleted,
@@ -43,8 +43,8 @@ function charged(
     return expenses;
   }
   const month = monthOf(item.decidedOn);
-  const before = expenses.find(isFor(chargedCategory.id, month))?.amount ?? 0;
-  const after = money(larger(decimal(item.price).times(sign).plus(before), 0));
+  const before = expenses.find(isFor(chargedCategory.id, month))?.amount;
+  const after = adjusted(before ?? ZERO, item.price, sign);
   return withFigure(
     expenses,
     chargedCategory,

@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {decimal, larger, money} from '../../rules/money';
+import {adjusted} from '../../rules/money';
 import type {BlockedItem, Goal} from '../../rules/records';
 import {blockPutTowardsGoal, blocksUndone} from '../events';
 import {upsert, without} from '../lists';
@@ -8,9 +8,7 @@ import {freshData} from '../userData';
 function deposit(goals: Goal[], {goalDeposit}: BlockedItem, sign: 1 | -1) {
   const goal = goals.find(({id}) => id === goalDeposit?.goalId);
   if (goal && goalDeposit) {
-    goal.saved = money(
-      larger(decimal(goalDeposit.amount).times(sign).plus(goal.saved), 0),
-    );
+    goal.saved = adjusted(goal.saved, goalDeposit.amount, sign);
   }
 }
 

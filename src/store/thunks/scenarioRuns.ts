@@ -1,4 +1,4 @@
-import {decimal, larger, money, ZERO} from '../../rules/money';
+import {adjusted, ZERO} from '../../rules/money';
 import type {ScenarioDraft} from '../../rules/records';
 import {pendingDeposits} from '../../rules/scenarios/bonus';
 import {workOutRun} from '../../rules/scenarios/run';
@@ -27,8 +27,9 @@ const moveDeposits =
     for (const {goalId, amount} of deposits) {
       const goal = selectGoals(getState()).find(({id}) => id === goalId);
       if (goal) {
-        const saved = decimal(amount).times(direction).plus(goal.saved);
-        dispatch(goalSaved({...goal, saved: money(larger(saved, 0))}));
+        dispatch(
+          goalSaved({...goal, saved: adjusted(goal.saved, amount, direction)}),
+        );
       }
     }
   };

@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal, sum} from '../../../rules/money';
 import type {BonusResult, RunOf} from '../../../rules/records';
-import {Bar, Stack, Text, ValueRow} from '../../base';
+import {Bar, Stack, Text, TitledCard, ValueRow} from '../../base';
 import {SavingsBars} from '../../cost/SavingsCard';
-import {TitledCard} from '../TitledCard';
 
 export function GoalGainsCard({run}: {run: RunOf<'bonus'>}) {
   const {t} = useTranslation();

@@ -6,11 +6,17 @@ import {decimal} from '../../../rules/money';
 import type {BonusInputs} from '../../../rules/records';
 import {allocation} from '../../../rules/scenarios/bonus';
 import {wishesToOffer} from '../../../rules/scenarios/wishes';
-import {Button, Card, MoneyField, Notice, ValueRow} from '../../base';
+import {
+  Button,
+  Card,
+  MoneyField,
+  Notice,
+  TitledCard,
+  ValueRow,
+} from '../../base';
 import {RunNameField} from '../form/FieldGroups';
 import {FormPage} from '../form/FormPage';
 import {useScenarioForm, type ScenarioFormProps} from '../form/useScenarioForm';
-import {TitledCard} from '../TitledCard';
 import {bonusSchema, bonusValues, typedSplit} from './bonusFields';
 import {BonusWishes} from './BonusWishes';
 

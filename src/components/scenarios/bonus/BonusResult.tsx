@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal, sum, ZERO, type Money} from '../../../rules/money';
-import {Button, Notice} from '../../base';
+import {Button, Notice, TitledCard} from '../../base';
 import {Donut} from '../charts/Donut';
 import {ResultPage, type ResultProps} from '../ResultPage';
-import {TitledCard} from '../TitledCard';
 import {GoalGainsCard, GrowthCard, TickedWishesCard} from './BonusCards';
 import {bonusWorking} from './bonusWorking';
 

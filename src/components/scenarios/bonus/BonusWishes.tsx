@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {ListGroup, ListRow, Notice, SectionHeader} from '../../base';
-import {WishPicker, WishRow, type Wish} from '../form/WishPicker';
+import {WishPicker, WishCheckRow, type Wish} from '../form/WishPicker';
 
 const SHOWN_INLINE = 4;
 
@@ -31,7 +31,7 @@ export function BonusWishes({wishes, ticked, onChange}: BonusWishesProps) {
       ) : (
         <ListGroup>
           {wishes.slice(0, SHOWN_INLINE).map(wish => (
-            <WishRow
+            <WishCheckRow
               key={wish.id}
               wish={wish}
               ticked={ticked}

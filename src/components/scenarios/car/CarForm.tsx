@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
-import {MoneyField, TextField} from '../../base';
+import {MoneyField, TextField, TitledCard} from '../../base';
 import {FoldedFields, RunNameField} from '../form/FieldGroups';
 import {FormPage} from '../form/FormPage';
 import {useScenarioForm, type ScenarioFormProps} from '../form/useScenarioForm';
-import {TitledCard} from '../TitledCard';
 import {carSchema, carValues} from './carFields';
 
 export function CarForm({run, onSubmit, onClose}: ScenarioFormProps<'car'>) {

@@ -1,11 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal} from '../../../rules/money';
-import {Notice, RichText, Row, StatTile, ValueRow} from '../../base';
+import {
+  Notice,
+  RichText,
+  Row,
+  StatTile,
+  TitledCard,
+  ValueRow,
+} from '../../base';
 import {Columns} from '../charts/Columns';
 import {Donut} from '../charts/Donut';
 import {ResultPage, type ResultProps} from '../ResultPage';
-import {TitledCard} from '../TitledCard';
 import {useYears} from '../useYears';
 import {carWorking} from './carWorking';
 

@@ -3,9 +3,8 @@ import {useFormat} from '../../../hooks/useFormat';
 import {decimal} from '../../../rules/money';
 import type {CartOption, RunOf} from '../../../rules/records';
 import {subtotalOf} from '../../../rules/scenarios/cart';
-import {Divider, Stack, Text, ValueRow} from '../../base';
+import {Divider, Stack, Text, TitledCard, ValueRow} from '../../base';
 import {SqueezeBar} from '../../cost/SqueezeCard';
-import {TitledCard} from '../TitledCard';
 import {CartLineRow} from './CartLineRow';
 
 export type NamedOption = CartOption & {label: string};

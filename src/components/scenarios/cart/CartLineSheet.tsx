@@ -16,6 +16,7 @@ import {
   TextField,
 } from '../../base';
 import {lineSchema} from './cartFields';
+import {nextKey} from '../../../utils/nextKey';
 
 interface CartLineSheetProps {
   /** Absent for a new line. */
@@ -104,10 +105,8 @@ export function CartLineSheet({
       ) : null}
       <TextField
         label={t('scenarios.cart.line.name')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.focus('price')}
         {...form.field('name')}
+        {...nextKey(form, 'price')}
       />
       <MoneyField
         label={t('scenarios.cart.line.price')}

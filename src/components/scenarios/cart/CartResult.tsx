@@ -2,12 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal, sum} from '../../../rules/money';
 import {cartVerdict} from '../../../rules/scenarios/cart';
-import {Notice, Row, StatTile} from '../../base';
+import {Notice, Row, StatTile, TitledCard} from '../../base';
 import {Columns} from '../charts/Columns';
 import {Legend} from '../charts/Legend';
 import {ResultPage, type ResultProps} from '../ResultPage';
 import {SCENARIO_LOOKS} from '../scenarioLooks';
-import {TitledCard} from '../TitledCard';
 import {
   CartDelayCard,
   CartSqueezeCard,

@@ -20,13 +20,13 @@ export type Wish = Pick<
   'id' | 'name' | 'price' | 'categoryId' | 'photoPath'
 >;
 
-interface WishRowProps {
+interface WishCheckRowProps {
   wish: Wish;
   ticked: readonly string[];
   onChange(ticked: string[]): void;
 }
 
-export function WishRow({wish, ticked, onChange}: WishRowProps) {
+export function WishCheckRow({wish, ticked, onChange}: WishCheckRowProps) {
   const format = useFormat();
   return (
     <CheckRow
@@ -94,7 +94,7 @@ export function WishPicker({
           />
         }
         renderItem={({item}) => (
-          <WishRow wish={item} ticked={ticked} onChange={setTicked} />
+          <WishCheckRow wish={item} ticked={ticked} onChange={setTicked} />
         )}
       />
     </Sheet>

@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import type {MoveResult} from '../../../rules/records';
 import {ZERO} from '../../../rules/money';
-import {Stack} from '../../base';
+import {Stack, TitledCard} from '../../base';
 import {Columns} from '../charts/Columns';
 import {LegendRow} from '../charts/Legend';
-import {TitledCard} from '../TitledCard';
 
 /** From the top of a column down. */
 const PARTS = [

@@ -2,12 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal, type Money} from '../../../rules/money';
 import {directionOf} from '../../../rules/scenarios/figures';
-import {Notice, RichText, Text} from '../../base';
+import {Notice, RichText, Text, TitledCard} from '../../base';
 import {Columns} from '../charts/Columns';
 import {ComparedBars} from '../ComparedBars';
 import {ResultPage, type ResultProps} from '../ResultPage';
 import {SCENARIO_LOOKS} from '../scenarioLooks';
-import {TitledCard} from '../TitledCard';
 import {useYears} from '../useYears';
 import {phoneWorking} from './phoneWorking';
 

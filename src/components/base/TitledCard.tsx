@@ -1,5 +1,5 @@
 import type {ComponentProps, ReactNode} from 'react';
-import {Card, CardHeader} from '../base';
+import {CardHeader, Card} from './Card';
 
 export function TitledCard({
   children,

@@ -1,5 +1,7 @@
 import {layout, radius, space, themedStyles} from '../../styles';
-import {Icon, Text, Touchable} from '../base';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 export function AddCard({label, onPress}: {label: string; onPress(): void}) {
   return (

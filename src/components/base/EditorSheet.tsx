@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Row, Sheet} from '../base';
+import {Button} from './Button';
+import {Row} from './Flex';
+import {Sheet} from './Sheet';
 
 export interface EditorActions {
   onClose(): void;
