@@ -1,6 +1,7 @@
 import type {Language} from '../../src/i18n';
 import type {Timestamp} from '../../src/rules/calendar';
 import {MAX_PRICE} from '../../src/rules/limits';
+import {money} from '../../src/rules/money';
 import {mapItems} from '../../src/store/itemsByMonth';
 import type {UserData} from '../../src/store/userData';
 import {demoSample} from './demo';
@@ -29,5 +30,17 @@ export function extremeSample(now: Timestamp, language: Language): UserData {
       categoryName: expense.categoryName + PADDING[language],
     })),
     goals: demo.goals.map(lengthened),
+    substitutes: [
+      ...demo.substitutes,
+      lengthened({
+        id: 'stickers',
+        name: {en: 'Stickers', zh: '贴纸'}[language],
+        unitPrice: money(0.5),
+      }),
+    ],
+    scenarioRuns: demo.scenarioRuns.map(run => ({
+      ...run,
+      name: run.name + PADDING[language],
+    })),
   };
 }

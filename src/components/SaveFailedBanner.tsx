@@ -19,7 +19,7 @@ export function SaveFailedBanner({onRetry}: {onRetry(): Promise<void>}) {
     <View
       role="alert"
       style={[styles.banner, {paddingBottom: Math.max(bottom, space.md)}]}>
-      <Row wrap style={layout.column}>
+      <Row wrap style={[layout.column, styles.parts]}>
         <Row gap="md" style={styles.words}>
           <Icon name="warning-outline" color="red" />
           <Stack fill gap="none">
@@ -44,5 +44,6 @@ export function SaveFailedBanner({onRetry}: {onRetry(): Promise<void>}) {
 
 const useStyles = themedStyles(({tints}) => ({
   banner: {paddingTop: space.md, backgroundColor: tints.red.fill},
+  parts: {justifyContent: 'flex-end'},
   words: {flexGrow: 1, flexBasis: 200},
 }));

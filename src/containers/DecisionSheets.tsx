@@ -17,6 +17,7 @@ import {
   undoBuy,
   type BuyChoices,
 } from '../store/thunks/decisions';
+import {shortName} from '../utils/shortName';
 
 export function BuyQuestions({
   item,
@@ -44,7 +45,7 @@ export function BuyQuestions({
     if (purchase) {
       onBought?.();
       toast({
-        message: t('decisions.buy.done', {name: item.name}),
+        message: t('decisions.buy.done', {name: shortName(item.name)}),
         action: {
           label: t('common.undo'),
           onPress: () => dispatch(undoBuy(purchase)),
@@ -88,7 +89,7 @@ export function BlockSummary({
   );
   return (
     <BlockedSheet
-      names={items.map(({name}) => name)}
+      names={items.map(({name}) => shortName(name))}
       outcome={blockOutcome(items, goals)}
       onPutTowards={goalId => dispatch(putTowardsGoal(ids, goalId))}
       onUndo={onUndo}

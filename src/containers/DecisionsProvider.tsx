@@ -11,6 +11,7 @@ import {isOpen} from '../rules/records';
 import {giveUp, undoGiveUp} from '../store/thunks/decisions';
 import {deleteItem} from '../store/thunks/items';
 import {BlockSummary, BuyQuestions} from './DecisionSheets';
+import {shortName} from '../utils/shortName';
 
 export function DecisionsProvider({children}: {children: ReactNode}) {
   const {t} = useTranslation();
@@ -85,7 +86,7 @@ export function DecisionsProvider({children}: {children: ReactNode}) {
         if (confirmed) {
           onRemoved?.();
           toast({
-            message: t('decisions.delete.done', {name: item.name}),
+            message: t('decisions.delete.done', {name: shortName(item.name)}),
             action: {
               label: t('common.undo'),
               onPress: dispatch(deleteItem(item)),

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {Button, Notice, Screen, TextField} from '../components/base';
 import {CategoryField} from '../components/itemForm/CategoryField';
 import {CoolingNotice} from '../components/itemForm/CoolingNotice';
@@ -16,9 +15,7 @@ import type {PriceScan} from '../hooks/usePriceScan';
 import type {CoolingPreview, CostPreview} from '../rules/itemPreview';
 import type {Money} from '../rules/money';
 import type {Category} from '../rules/records';
-
-// With larger text, a notice pinned above the keyboard would leave no room for the fields.
-const LARGEST_PINNED_TEXT = 1.3;
+import {useDisplay} from '../styles';
 
 interface ItemFormScreenProps {
   editing: boolean;
@@ -51,7 +48,8 @@ export function ItemFormScreen({
 }: ItemFormScreenProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const pinned = useWindowDimensions().fontScale <= LARGEST_PINNED_TEXT;
+  // With large text, a notice pinned above the keyboard would leave no room for the fields.
+  const pinned = !useDisplay().largeText;
   const {values, decided, change} = form;
   const {desire, source} = decided ?? values;
   const coolingNotice = cooling && <CoolingNotice {...cooling} />;

@@ -37,7 +37,6 @@ export function RegretScreen({
           item={item}
           question={t('reminders.regret.title')}
           facts={[
-            item.name,
             format.money(item.price),
             t('revisit.boughtOn', {date: format.fullDate(item.decidedOn)}),
           ]}

@@ -7,6 +7,7 @@ import {
   Row,
   Screen,
   StatTile,
+  StatTiles,
 } from '../components/base';
 import {VerdictNotice} from '../components/cost/VerdictNotice';
 import {QuestionHero} from '../components/items/QuestionHero';
@@ -22,9 +23,6 @@ import type {RegretRecord} from '../rules/regretRecord';
 import {layout} from '../styles';
 
 const TILES = 3;
-
-/** A long figure moves its tile to the next line before it would shrink past reading. */
-const roomFor = (figure: string) => 24 + figure.length * 8;
 
 function KeyCosts({
   cost: {work, squeeze, goals, savings, substitutes},
@@ -57,17 +55,11 @@ function KeyCosts({
       })),
   ];
   return (
-    <Row wrap align="stretch">
+    <StatTiles gap="sm">
       {tiles.slice(0, TILES).map((tile, index) => (
-        <Row
-          key={index}
-          fill
-          align="stretch"
-          style={{minWidth: roomFor(tile.value)}}>
-          <StatTile {...tile} />
-        </Row>
+        <StatTile key={index} {...tile} />
       ))}
-    </Row>
+    </StatTiles>
   );
 }
 
@@ -130,7 +122,6 @@ export function RevisitScreen({
           item={item}
           question={t('reminders.revisit.title')}
           facts={[
-            item.name,
             format.money(item.price),
             cooled
               ? t('revisit.cooledFor', {hours: item.coolingHours})

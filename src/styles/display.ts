@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {COLUMN_WIDTH, MAX_FONT_SCALE, space} from './tokens';
+import {COLUMN_WIDTH, fonts, MAX_FONT_SCALE, space} from './tokens';
 
 const LARGE_TEXT_ABOVE = 1.3;
 const NARROW_BELOW = 360;
@@ -23,3 +23,9 @@ export function displayOf(width: number, fontScale: number) {
 export const DisplayContext = createContext(displayOf(COLUMN_WIDTH, 1));
 
 export const useDisplay = () => useContext(DisplayContext);
+
+/** SVG text does not follow the system's text size by itself. */
+export const useChartText = () => ({
+  fontFamily: fonts.regular,
+  fontSize: 11 * useDisplay().graphicScale,
+});

@@ -56,7 +56,7 @@ const dark: Theme = {
     ...light.colors,
     band: '#312E81',
     accent: '#818CF8',
-    accentSoft: '#3F3D9E',
+    accentSoft: '#5B58CF',
     link: '#A5B4FC',
     page: '#111827',
     card: '#1F2937',

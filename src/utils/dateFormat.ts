@@ -28,6 +28,13 @@ const STARTS_ON_SUNDAY = [
   'ZA',
 ];
 
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+const unbroken =
+  (format: (when: LocalDate | Timestamp) => string): typeof format =>
+  when =>
+    format(when).replaceAll(' ', '\u00a0');
+
 export function createDateFormat(language: string, region: Region) {
   const locale = `${language}-${region.country}`;
 
@@ -65,9 +72,11 @@ export function createDateFormat(language: string, region: Region) {
     /** 0 is Sunday. */
     firstWeekday: STARTS_ON_SUNDAY.includes(region.country) ? 0 : 1,
     /** 15 Jan */
-    date: style({day: 'numeric', month: 'short'}),
+    date: unbroken(style({day: 'numeric', month: 'short'})),
     /** 15 Jan 2027 */
-    fullDate: style({day: 'numeric', month: 'short', year: 'numeric'}),
+    fullDate: unbroken(
+      style({day: 'numeric', month: 'short', year: 'numeric'}),
+    ),
     month: (value: Month) => month(dayInMonth(value, 1)),
     shortMonth: (value: Month) => shortMonth(dayInMonth(value, 1)),
     // 1 January 2023 was a Sunday.
@@ -76,7 +85,7 @@ export function createDateFormat(language: string, region: Region) {
     time(at: Timestamp) {
       const date = new Date(at);
       return region.uses24HourClock
-        ? `${date.getHours()}:${String(date.getMinutes()).padStart(2, '0')}`
+        ? `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`
         : twelveHourTime(at);
     },
   };

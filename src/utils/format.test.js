@@ -65,7 +65,13 @@ test('dates and the first weekday follow the language and region', () => {
       format.firstWeekday,
     ]);
   expect(shown).toEqual([
-    ['Jan 15', '15k', 0],
+    ['Jan\u00a015', '15k', 0],
     ['1月15日', '1.5万', 1],
   ]);
+});
+
+test('an early hour on a 24-hour clock cannot be taken for the afternoon', () => {
+  const china = {...regions.CN, uses24HourClock: true};
+  const at = new Date(2027, 0, 9, 4, 5).getTime();
+  expect(createFormat('CNY', 'en', china).time(at)).toBe('04:05');
 });

@@ -1,7 +1,7 @@
 import {i18nFor, type Language} from '../i18n';
 import {daysBetween, type LocalDate, type Timestamp} from '../rules/calendar';
 import type {Currency} from '../rules/currencies';
-import type {Decimal} from '../rules/money';
+import {decimal, type Amount, type Decimal} from '../rules/money';
 import type {Substitute} from '../rules/records';
 import type {Region} from '../services/locale';
 import {createDateFormat} from './dateFormat';
@@ -28,6 +28,14 @@ export function createFormat(
   const {t} = i18nFor(language);
   const numbers = createNumberFormat(currency, region);
   const dates = createDateFormat(language, region);
+  /** A round value on a chart's axis: 15k, or 1.5万. */
+  function compact(value: number) {
+    const [size, unit] = LARGE_UNITS[language].find(
+      ([least]) => Math.abs(value) >= least,
+    ) ?? [1, ''];
+    return numbers.plain(value / size).replace('-', '−') + unit;
+  }
+
   return {
     ...numbers,
     ...dates,
@@ -35,13 +43,10 @@ export function createFormat(
       t('common.hours', {hours: numbers.number(hours, 1)}),
     days: (count: number) =>
       t('common.days', {count, days: numbers.number(count)}),
-    /** A round value on a chart's axis: 15k, or 1.5万. */
-    compact(value: number) {
-      const [size, unit] = LARGE_UNITS[language].find(
-        ([least]) => Math.abs(value) >= least,
-      ) ?? [1, ''];
-      return numbers.plain(value / size).replace('-', '−') + unit;
-    },
+    compact,
+    /** Three digits of an amount, for a chart's column: 66.6k. */
+    brief: (amount: Amount) =>
+      compact(decimal(amount).toSignificantDigits(3).toNumber()),
     /** "Today", or the date, with its year when that is not obvious. */
     day(day: LocalDate, today: LocalDate) {
       if (day === today) {

@@ -52,6 +52,9 @@ export function createNumberFormat(currency: Currency, region: Region) {
     number,
     plain,
     money,
+    /** A change, with its plus as well as its minus. */
+    signed: (amount: Amount) =>
+      (decimal(amount).gt(0) ? `+${JOINER}` : '') + money(amount),
     typed,
     /** What a field shows once it is left: the amount as it was read, or the text as it was. */
     asUnderstood: (text: string) => typed(parseAmount(text).amount) || text,

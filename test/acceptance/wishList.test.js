@@ -14,7 +14,7 @@ const textsRendered = () => Text.mock.calls.map(([{children}]) => children);
 test('a tick of the clock renders only the countdowns that changed', async () => {
   const device = await renderApp({sample: '50'});
   expect(textsRendered()).toEqual(
-    expect.arrayContaining(['Wish list', 'Headphones', '31 h left']),
+    expect.arrayContaining(['Wish list', 'Headphones', '31\u00a0h left']),
   );
 
   Text.mockClear();
@@ -22,16 +22,13 @@ test('a tick of the clock renders only the countdowns that changed', async () =>
   expect(textsRendered()).toEqual([]);
 
   await act(async () => device.clock.advance(HOUR));
-  expect(textsRendered().sort()).toEqual(['30 h left', '5 h left']);
+  expect(textsRendered().sort()).toEqual(['30\u00a0h left', '5\u00a0h left']);
 });
 
 test('a screen reader can give up and undo from the row', async () => {
   const device = await renderApp({sample: 'demo'});
   fireEvent.press(screen.getByRole('button', {name: 'Search'}));
-  fireEvent.changeText(
-    screen.getByPlaceholderText('Search names and notes'),
-    'headphones',
-  );
+  fireEvent.changeText(screen.getByPlaceholderText(/^Search/), 'headphones');
   const row = status =>
     screen.findByRole('button', {
       name: `Headphones, ¥3,299.00, 5 stars, ${status}`,

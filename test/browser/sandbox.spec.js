@@ -34,7 +34,7 @@ test('with three items selected, a fourth is refused with a toast', async ({
   await app.tap('Take out Instant camera');
   await app.tap('Compare');
   await expectRow(app, 'Price', [
-    'Pour-over kettle: ¥459.00, Best in its row',
+    'Pour-over kettle: ¥459.00, Best of these',
     'Trail shoes: ¥899.00',
   ]);
 });
@@ -52,9 +52,14 @@ test('every metric stands side by side, with the best of each row marked', async
         (name, index) => `${name}: ${cells[index]}`,
       ),
     );
-  const best = value => `${value}, Best in its row`;
+  const best = value => `${value}, Best of these`;
   await row('Hours of work', '44.0 h', '17.1 h', best('12.0 h'));
-  await row(/^In coffees/, '109 · 21 · 2', '42 · 8 · <1', best('29 · 5 · <1'));
+  await row(
+    /^Same as: Coffee/,
+    '109 · 21 · 2',
+    '42 · 8 · <1',
+    best('29 · 5 · <1'),
+  );
   await row('Invested for', '¥4,451.52', '¥1,727.17', best('¥1,213.07'));
   await app.choose('1 year');
   await row('Invested for', '¥3,399.34', '¥1,318.93', best('¥926.34'));
@@ -64,7 +69,7 @@ test('every metric stands side by side, with the best of each row marked', async
     best('¥180.00, Gadgets'),
     '¥349.00, Clothes',
   );
-  await row('Travel fund delay', '66 days', '26 days', best('18 days'));
+  await row('Delay to “Travel fund”', '66 days', '26 days', best('18 days'));
   await row(
     'Lowest balance in 30 days',
     '−\u2060¥499.00',
@@ -114,7 +119,7 @@ test('a comparison made from the item screen is kept, reopened, deleted and shru
   await app.tap('Back');
   await app.tap('Compare');
   await expectRow(app, 'Over budget', [
-    'Pour-over kettle: Fits, Home, Best in its row',
+    'Pour-over kettle: Fits, Home, Best of these',
     'Trail shoes: ¥349.00, Clothes',
   ]);
 
@@ -132,7 +137,7 @@ test('a comparison made from the item screen is kept, reopened, deleted and shru
   await app.tap('Delete');
   await expectRow(app, 'Price', [
     'Headphones: ¥3,299.00',
-    'Instant camera: ¥1,280.00, Best in its row',
+    'Instant camera: ¥1,280.00, Best of these',
   ]);
   await expect(app.text(/^Choose the one you would keep/)).toBeVisible();
   await expect(app.text('Other comparisons')).toBeHidden();

@@ -59,7 +59,7 @@ test('every card follows a what-if, and only a kept price is saved', async ({
   await expect(card(app, 'Next 30 days')).toContainText('Lowest ¥2,800.00');
   await app.tap('Buy a day earlier');
   await expect(
-    app.text(/^Buying on 14 Jan puts you below zero for 1 day\./),
+    app.text(/^Buying on 14\sJan puts you below zero for 1\sday\./),
   ).toBeVisible();
 
   await app.choose('Instalments');
@@ -90,12 +90,15 @@ test('a stale balance claims nothing until its estimate is confirmed', async ({
   app,
 }) => {
   await app.waitHours(7 * 24);
-  await expect(card(app, 'Next 30 days')).toContainText('balance from 7 Jan');
+  await expect(card(app, 'Next 30 days')).toContainText(
+    'Balance on 7 Jan¥4,200.00Estimated for today¥2,800.00',
+  );
   await expect(app.text(/puts you below zero/)).toHaveCount(0);
+  await expect(app.page.getByTestId('balance-chart')).toHaveCount(0);
   await app.button(/^Your balance is out of date/).click();
   await expect(app.field('Current balance')).toHaveValue('2,800');
   await app.tap('Save');
   await expect(
-    app.text(/puts you below zero for 1 day\. Wait until 15 Jan/),
+    app.text(/puts you below zero for 1\sday\. Wait until 15\sJan/),
   ).toBeVisible();
 });

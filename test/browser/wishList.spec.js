@@ -131,7 +131,7 @@ test('one strip leads to each thing that needs the user, however many wait', asy
   await expect(app.button('Show 3 more')).toBeVisible();
   await expect(strip.getByRole('button')).toHaveCount(2);
 
-  await app.tap(/^Still want Headphones\? \d{3} wishes have cooled off/);
+  await app.tap(/^Still want “Headphones”\? \d{3} wishes have cooled off/);
   await expect(app.text('Still want it?')).toBeVisible();
   await app.follow('wishes');
 
@@ -160,6 +160,6 @@ test('with notifications denied, the strip says so and does the reminding', asyn
   const note = app.button(/^Notifications are off.*Open Settings$/);
   await expect(note).toBeVisible();
   await app.waitHours(31);
-  await expect(app.button(/^Still want Headphones\?/)).toBeVisible();
+  await expect(app.button(/^Still want “Headphones”\?/)).toBeVisible();
   await expect(note).toBeHidden();
 });

@@ -47,7 +47,10 @@ export default [
   {
     name: 'item-another-day',
     address: at('item/headphones'),
-    steps: whatIf('day'),
+    async steps(app) {
+      await whatIf('day')(app);
+      await app.button(app.t('whatIf.later')).click({clickCount: 9});
+    },
   },
   {
     name: 'item-instalments',

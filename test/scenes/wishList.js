@@ -8,7 +8,7 @@ const search = query => async app => {
 export default [
   {name: 'wishList-full', address: {sample: 'demo'}},
   {name: 'wishList-empty', address: {sample: 'empty'}},
-  {name: 'wishList-found', address: {sample: '500'}, steps: search('12')},
+  {name: 'wishList-found', address: {sample: '200'}, steps: search('12')},
   {
     name: 'wishList-nothing-found',
     address: {sample: 'demo'},

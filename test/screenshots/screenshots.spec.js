@@ -18,7 +18,7 @@ const LOOKS = {
   darkTablet: {viewport: {width: 820, height: 1180}, colorScheme: 'dark'},
 };
 
-const TALLEST = 3200;
+const TALLEST = 7000;
 
 function hiddenHeight() {
   const scrollers = [
@@ -55,6 +55,17 @@ function clippedText() {
     .map(text => text.textContent);
 }
 
+function clippedChartText() {
+  return [...document.querySelectorAll('.phone svg text')]
+    .filter(text => {
+      const [inner, outer] = [text, text.ownerSVGElement].map(element =>
+        element.getBoundingClientRect(),
+      );
+      return inner.left < outer.left - 1 || inner.right > outer.right + 1;
+    })
+    .map(text => text.textContent);
+}
+
 for (const [look, {longNames, address, ...options}] of Object.entries(LOOKS)) {
   test.describe(look, () => {
     test.use(options);
@@ -79,6 +90,7 @@ for (const [look, {longNames, address, ...options}] of Object.entries(LOOKS)) {
         await page.screenshot({
           path: `build/screenshots/${scene.name}.${look}.png`,
         });
+        expect(await page.evaluate(clippedChartText)).toEqual([]);
         if (!scene.slidesOffScreen) {
           expect(await page.evaluate(clippedText)).toEqual([]);
         }

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import type {Contents} from '../../store/backup/contents';
-import {radius, space, themedStyles} from '../../styles';
+import {radius, space, themedStyles, useDisplay} from '../../styles';
 import {Row, Text} from '../base';
 
 const KINDS = [
@@ -18,10 +18,14 @@ export function ContentsGrid({contents}: {contents: Contents}) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const {cramped} = useDisplay();
   return (
     <Row wrap align="stretch">
       {KINDS.map(kind => (
-        <View key={kind} accessible style={styles.tile}>
+        <View
+          key={kind}
+          accessible
+          style={[styles.tile, cramped && styles.half]}>
           <Text variant="caption" color="secondary">
             {t(`backup.contents.${kind}`)}
           </Text>
@@ -35,9 +39,10 @@ export function ContentsGrid({contents}: {contents: Contents}) {
 }
 
 const useStyles = themedStyles(({colors}) => ({
+  half: {flexBasis: '45%'},
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     paddingHorizontal: 10,
     paddingVertical: space.sm,
     borderRadius: radius.field,

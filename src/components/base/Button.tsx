@@ -93,7 +93,7 @@ const useStyles = themedStyles(({colors, tints}) => ({
     paddingVertical: space.sm,
     borderRadius: radius.field,
   },
-  large: {minHeight: 50, borderRadius: radius.card},
+  large: {minHeight: 50, minWidth: 128, borderRadius: radius.card},
   grow: {flexGrow: 1, minWidth: '48%'},
   bare: {paddingHorizontal: 0, gap: 6},
   primary: {backgroundColor: colors.primaryFill},

@@ -1,4 +1,4 @@
-import {layout, radius, themedStyles} from '../../styles';
+import {radius, space, themedStyles} from '../../styles';
 import {Row} from './Flex';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -37,7 +37,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected, grow && styles.grow]}>
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text variant="label" color={ink} numberOfLines={2} style={layout.shrink}>
+      <Text variant="label" color={ink} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -94,5 +94,6 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.primaryFill,
     borderColor: colors.primaryFill,
   },
-  grow: {flexGrow: 1},
+  grow: {flexGrow: 1, paddingHorizontal: space.xs},
+  label: {flexShrink: 1, fontVariant: ['tabular-nums']},
 }));

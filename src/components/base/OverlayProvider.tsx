@@ -23,6 +23,7 @@ const TOAST_MS = 5000;
 const TOAST_WITH_ACTION_MS = 10_000;
 
 interface Showing {
+  footerHeight: number;
   topSheet?: string;
   dialog?: DialogProps;
   toast?: ToastRequest;
@@ -31,21 +32,42 @@ interface Showing {
 }
 
 const ShowingContext = createContext<Showing>({
+  footerHeight: 0,
   closeToast() {},
   setSheets() {},
 });
 
+const FooterHeightContext = createContext<Dispatch<SetStateAction<number>>>(
+  () => {},
+);
+
+export function useToastsAbove(height: number) {
+  const setFooterHeight = useContext(FooterHeightContext);
+  // Added and taken away, so that two screens can hand over in either order.
+  useEffect(() => {
+    setFooterHeight(total => total + height);
+    return () => setFooterHeight(total => total - height);
+  }, [height, setFooterHeight]);
+}
+
 export const useOpenDialog = () => useContext(ShowingContext).dialog;
 
 function Layer({sheet, children}: {sheet?: string; children: ReactNode}) {
-  const {topSheet, dialog, toast, closeToast} = useContext(ShowingContext);
+  const {topSheet, dialog, toast, closeToast, footerHeight} =
+    useContext(ShowingContext);
   const onTop = sheet === topSheet;
   return (
     <>
       <View style={layout.fill} aria-hidden={!onTop || !!dialog}>
         {children}
       </View>
-      {onTop && toast && !dialog && <Toast {...toast} onClose={closeToast} />}
+      {onTop && toast && !dialog && (
+        <Toast
+          {...toast}
+          above={sheet ? 0 : footerHeight}
+          onClose={closeToast}
+        />
+      )}
       {onTop && dialog && <Dialog {...dialog} />}
     </>
   );
@@ -67,6 +89,7 @@ export function OverlayProvider({children}: {children: ReactNode}) {
   const [sheets, setSheets] = useState<string[]>([]);
   const [dialog, setDialog] = useState<DialogProps>();
   const [toast, setToast] = useState<ToastRequest>();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const controls = useMemo<Overlays & Pick<Showing, 'closeToast'>>(
     () => ({
@@ -102,8 +125,17 @@ export function OverlayProvider({children}: {children: ReactNode}) {
   return (
     <OverlaysContext value={controls}>
       <ShowingContext
-        value={{topSheet: sheets.at(-1), dialog, toast, closeToast, setSheets}}>
-        <Layer>{children}</Layer>
+        value={{
+          topSheet: sheets.at(-1),
+          dialog,
+          toast,
+          closeToast,
+          setSheets,
+          footerHeight,
+        }}>
+        <FooterHeightContext value={setFooterHeight}>
+          <Layer>{children}</Layer>
+        </FooterHeightContext>
       </ShowingContext>
     </OverlaysContext>
   );

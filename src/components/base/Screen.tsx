@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout, space, themedStyles} from '../../styles';
 import {Hero, TopBar, type TopBarProps} from './Band';
+import {Footer} from './Footer';
 
 interface ScreenProps extends TopBarProps {
   children: ReactNode;
@@ -39,21 +40,7 @@ export function Screen({children, hero, footer, list, ...bar}: ScreenProps) {
           </View>
         </ScrollView>
       )}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {paddingBottom: Math.max(0, bottom - space.md)},
-          ]}>
-          {/* With large text and the keyboard open, a footer can outgrow its room. */}
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.column, styles.footerContent]}>
-            {footer}
-          </ScrollView>
-        </View>
-      ) : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -61,11 +48,4 @@ export function Screen({children, hero, footer, list, ...bar}: ScreenProps) {
 const useStyles = themedStyles(({colors}) => ({
   page: {flex: 1, backgroundColor: colors.page},
   content: {paddingTop: space.lg, gap: space.md},
-  footer: {
-    flexShrink: 1,
-    borderTopWidth: 1,
-    borderTopColor: colors.rule,
-    backgroundColor: colors.card,
-  },
-  footerContent: {gap: space.sm, paddingVertical: space.md},
 }));

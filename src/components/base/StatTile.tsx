@@ -1,8 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {space, type Ink} from '../../styles';
+import {space, useDisplay, type Ink} from '../../styles';
 import {Card, TouchableCard} from './Card';
 import {Figure} from './Figure';
 import {Text} from './Text';
+import type {ReactNode} from 'react';
+import {Row} from './Flex';
 
 interface StatTileProps {
   label: string;
@@ -12,8 +14,18 @@ interface StatTileProps {
   onPress?(): void;
 }
 
-/** Tiles share a `<Row align="stretch">` equally. */
+export function StatTiles(props: {gap?: 'sm'; children: ReactNode}) {
+  return <Row wrap gap="md" align="stretch" {...props} />;
+}
+
 export function StatTile({label, value, note, color, onPress}: StatTileProps) {
+  // A long figure moves its tile to the next line before it would shrink past reading.
+  const style = [
+    styles.tile,
+    useDisplay().largeText
+      ? styles.alone
+      : {minWidth: 2 * space.md + value.length * 8},
+  ];
   const content = (
     <>
       <Text variant="caption" color="secondary" numberOfLines={3}>
@@ -33,14 +45,15 @@ export function StatTile({label, value, note, color, onPress}: StatTileProps) {
     <TouchableCard
       label={[label, value, note].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.tile}>
+      style={style}>
       {content}
     </TouchableCard>
   ) : (
-    <Card style={styles.tile}>{content}</Card>
+    <Card style={style}>{content}</Card>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {flex: 1, justifyContent: 'flex-start', padding: space.md, gap: 2},
+  alone: {minWidth: '100%'},
 });

@@ -6,7 +6,7 @@ export function TitledCard({
   ...header
 }: ComponentProps<typeof CardHeader> & {children: ReactNode}) {
   return (
-    <Card>
+    <Card role="group" aria-label={header.title}>
       <CardHeader {...header} />
       {children}
     </Card>

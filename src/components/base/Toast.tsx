@@ -7,20 +7,26 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const ABOVE_FOOTER = 88;
+/** Clears the wish list's Add button, and a sheet's buttons. */
+const LEAST_RISE = 88;
 
 export function Toast({
   message,
   tone,
   action,
+  above,
   onClose,
-}: ToastRequest & {onClose(): void}) {
+}: ToastRequest & {above: number; onClose(): void}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
     <View
-      style={[layout.column, styles.place, {bottom: bottom + ABOVE_FOOTER}]}>
+      style={[
+        layout.column,
+        styles.place,
+        {bottom: Math.max(bottom + LEAST_RISE, above + space.md)},
+      ]}>
       <View
         role="alert"
         style={[styles.toast, tone === 'error' && styles.error]}>

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {layout, type Ink} from '../../styles';
+import {layout, useDisplay, type Ink} from '../../styles';
 import {Row} from './Flex';
 import {Text} from './Text';
 
@@ -13,7 +13,7 @@ interface ValueRowProps {
   quiet?: boolean;
 }
 
-/** A label with its figure on the right. The figure drops to its own line before it would break. */
+/** A label with its figure on the right. The figure drops to its own line before it would break, and with large text. */
 export function ValueRow({
   label,
   value,
@@ -22,16 +22,20 @@ export function ValueRow({
   quiet,
 }: ValueRowProps) {
   const ink = quiet ? 'secondary' : 'text';
+  const {largeText} = useDisplay();
   return (
     <Row wrap style={styles.row}>
-      <Text variant={variant} color={ink} style={layout.shrink}>
+      <Text
+        variant={variant}
+        color={ink}
+        style={largeText ? styles.alone : layout.shrink}>
         {label}
       </Text>
       <Text
         variant={variant}
         color={color ?? ink}
         weight={quiet ? 'regular' : 'semibold'}
-        align="right"
+        align={largeText ? undefined : 'right'}
         style={styles.value}>
         {value}
       </Text>
@@ -41,5 +45,6 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: {rowGap: 0},
+  alone: {width: '100%'},
   value: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {useId, useRef, useState, type ReactNode} from 'react';
+import {useId, useRef, type ReactNode} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import Svg, {
   Defs,
@@ -14,8 +14,14 @@ import {useFormat} from '../../hooks/useFormat';
 import {plusDays, type LocalDate} from '../../rules/calendar';
 import {CURVE_DAYS} from '../../rules/cost/curve';
 import type {Decimal} from '../../rules/money';
-import {fonts, inkOf, useTheme, type Ink} from '../../styles';
-import {CHART_HEIGHT, chartScale, type ChartScale} from './chartScale';
+import {inkOf, useChartText, useTheme, type Ink} from '../../styles';
+import {
+  CHART_HEIGHT,
+  chartScale,
+  TICK_GAP,
+  type ChartScale,
+} from './chartScale';
+import {useWidth} from '../../hooks/useWidth';
 
 export interface ChartLine {
   /** Balances on days 0 to 30. */
@@ -45,8 +51,6 @@ const DATE_LABELS = [
   [CURVE_DAYS, 'end'],
 ] as const;
 
-export const chartText = {fontFamily: fonts.regular, fontSize: 11};
-
 export function LineKey({color, dash}: Pick<ChartLine, 'color' | 'dash'>) {
   const stroke = inkOf(useTheme(), color);
   return (
@@ -75,7 +79,8 @@ export function BalanceChart({
   const {colors, tints} = theme;
   const format = useFormat();
   const fade = useId().replace(/\W/g, '');
-  const [width, setWidth] = useState(0);
+  const {width, onLayout} = useWidth();
+  const chartText = useChartText();
   const leftEdge = useRef(0);
   const plotted = lines.map(line => ({
     ...line,
@@ -84,6 +89,7 @@ export function BalanceChart({
   const scale = chartScale(
     plotted.flatMap(({values}) => values),
     width,
+    {fontSize: chartText.fontSize, labelOf: format.compact},
   );
   const {x, y, plot, dayWidth} = scale;
 
@@ -102,7 +108,7 @@ export function BalanceChart({
       aria-label={label}
       testID="balance-chart"
       style={styles.chart}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={onLayout}
       onStartShouldSetResponder={() => !!onDrag}
       onResponderGrant={event => drag(event, true)}
       onResponderMove={event => drag(event, false)}>
@@ -136,8 +142,8 @@ export function BalanceChart({
               />
               <SvgText
                 {...chartText}
-                x={plot.left - 12}
-                y={y(tick) + 4}
+                x={plot.left - TICK_GAP}
+                y={y(tick) + chartText.fontSize / 3}
                 textAnchor="end"
                 fill={colors.secondary}>
                 {format.compact(tick)}

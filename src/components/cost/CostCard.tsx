@@ -4,11 +4,10 @@ import type {Ink, Tint} from '../../styles';
 import {layout} from '../../styles';
 import {
   Button,
-  Card,
-  CardHeader,
   Icon,
   Row,
   Text,
+  TitledCard,
   Touchable,
   Working,
   type IconName,
@@ -63,13 +62,11 @@ interface CostCardProps extends Heading {
 export function CostCard({working, input, children, ...header}: CostCardProps) {
   const [open, setOpen] = useState(false);
   return (
-    <Card role="group" aria-label={header.title}>
-      <CardHeader
-        {...header}
-        action={
-          <WorkingToggle title={header.title} open={open} onChange={setOpen} />
-        }
-      />
+    <TitledCard
+      {...header}
+      action={
+        <WorkingToggle title={header.title} open={open} onChange={setOpen} />
+      }>
       {open && (
         <>
           <Working steps={working()} />
@@ -77,7 +74,7 @@ export function CostCard({working, input, children, ...header}: CostCardProps) {
         </>
       )}
       {children}
-    </Card>
+    </TitledCard>
   );
 }
 
@@ -88,14 +85,13 @@ export function CostPrompt({
   ...heading
 }: Heading & {message: string; input: InputLink}) {
   return (
-    <Card role="group" aria-label={heading.title}>
-      <CardHeader {...heading} />
+    <TitledCard {...heading}>
       <Text variant="small" color="secondary">
         {message}
       </Text>
       <Row>
         <Button small variant="soft" {...input} />
       </Row>
-    </Card>
+    </TitledCard>
   );
 }

@@ -1,15 +1,16 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {plusDays} from '../../rules/calendar';
 import type {Curve} from '../../rules/cost/curve';
-import {space} from '../../styles';
-import {Button, Notice, Row, Stack, Text, ValueRow} from '../base';
+import {space, useDisplay} from '../../styles';
+import {Button, Row, Stack, Text, ValueRow} from '../base';
 import {BalanceChart, LineKey} from './BalanceChart';
-import {CostCard, CostPrompt} from './CostCard';
+import {CostCard} from './CostCard';
 import {CurveMarks} from './CurveMarks';
 import {DayStepper} from './DayStepper';
+import {type CurveInputs, NoCurveCard, CURVE_LOOK} from './NoCurveCard';
 
 const LINES = {
   ifBought: {color: 'accent', filled: true},
@@ -17,11 +18,9 @@ const LINES = {
 } as const;
 const GRAB_DAYS = 2;
 
-interface CurveCardProps {
+interface CurveCardProps extends CurveInputs {
   curve: Curve | undefined;
   onMovePurchase(day: number): void;
-  onUpdateBalance(): void;
-  onProfile(): void;
 }
 
 export function CurveCard({
@@ -34,18 +33,14 @@ export function CurveCard({
   const format = useFormat();
   const [readDay, setReadDay] = useState(0);
   const holdingMarker = useRef(false);
-  const heading = {
-    icon: 'pulse-outline',
-    tint: 'indigo',
-    title: t('cost.curve.title'),
-  } as const;
+  const {cramped} = useDisplay();
   const point = curve?.points[readDay];
-  if (!curve || !point) {
+  if (!curve || !point || curve.stale) {
     return (
-      <CostPrompt
-        {...heading}
-        message={t('cost.curve.prompt')}
-        input={{label: t('common.setUpProfile'), onPress: onProfile}}
+      <NoCurveCard
+        stale={curve}
+        onUpdateBalance={onUpdateBalance}
+        onProfile={onProfile}
       />
     );
   }
@@ -57,7 +52,6 @@ export function CurveCard({
     paydays,
     paymentDays: [purchaseDay = 0],
     daysBelowZero,
-    stale,
   } = curve;
   const readDate = format.day(plusDays(start, readDay), start);
   const lowest = t('cost.curve.lowest', {amount: format.money(curve.lowest)});
@@ -78,9 +72,24 @@ export function CurveCard({
     },
   ];
 
+  const readings = (['ifBought', 'ifNot'] as const).map(line => (
+    <Row key={line}>
+      <LineKey {...LINES[line]} />
+      <Stack fill>
+        <ValueRow
+          variant="small"
+          label={t(`cost.curve.${line}`)}
+          value={format.money(point[line])}
+          color={point[line].lt(0) ? 'over' : 'text'}
+        />
+      </Stack>
+    </Row>
+  ));
+
   return (
     <CostCard
-      {...heading}
+      {...CURVE_LOOK}
+      title={t('cost.curve.title')}
       note={
         flow.balanceOn === start
           ? t('cost.curve.fromToday')
@@ -88,84 +97,58 @@ export function CurveCard({
       }
       working={working}
       input={{label: t('cost.curve.input'), onPress: onProfile}}>
-      {stale && (
-        <Notice
-          icon="wallet-outline"
-          tint="amber"
-          message={t('cost.curve.stale')}
+      <BalanceChart
+        start={start}
+        label={t('cost.curve.summary', {
+          lowest,
+          days: format.days(daysBelowZero.length),
+        })}
+        lines={(['ifNot', 'ifBought'] as const).map(line => ({
+          ...LINES[line],
+          values: points.map(each => each[line]),
+        }))}
+        redDays={daysBelowZero}
+        renderMarks={scale => (
+          <CurveMarks curve={curve} readDay={readDay} scale={scale} />
+        )}
+        onDrag={drag}
+      />
+      <DayStepper
+        day={readDay}
+        onChange={setReadDay}
+        earlierLabel={t('cost.curve.previousDay')}
+        laterLabel={t('cost.curve.nextDay')}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="secondary"
+          align="center">
+          {readDate}
+        </Text>
+        {!cramped && readings}
+      </DayStepper>
+      {cramped && (
+        <Stack accessible gap="xs" aria-live="polite">
+          {readings}
+        </Stack>
+      )}
+      <Row spread wrap style={styles.foot}>
+        <Text
+          variant="small"
+          weight="medium"
+          color={daysBelowZero.length > 0 ? 'over' : 'secondary'}>
+          {lowest}
+        </Text>
+        <Button
+          variant="link"
+          label={t('cost.curve.update')}
           onPress={onUpdateBalance}
         />
-      )}
-      <View style={stale && styles.outdated}>
-        <BalanceChart
-          start={start}
-          label={
-            stale
-              ? t('cost.curve.stale')
-              : t('cost.curve.summary', {
-                  lowest,
-                  days: format.days(daysBelowZero.length),
-                })
-          }
-          lines={(['ifNot', 'ifBought'] as const).map(line => ({
-            ...LINES[line],
-            values: points.map(each => each[line]),
-          }))}
-          redDays={daysBelowZero}
-          renderMarks={scale => (
-            <CurveMarks curve={curve} readDay={readDay} scale={scale} />
-          )}
-          onDrag={stale ? undefined : drag}
-        />
-      </View>
-      {!stale && (
-        <>
-          <DayStepper
-            day={readDay}
-            onChange={setReadDay}
-            earlierLabel={t('cost.curve.previousDay')}
-            laterLabel={t('cost.curve.nextDay')}>
-            <Text
-              variant="caption"
-              weight="medium"
-              color="secondary"
-              align="center">
-              {readDate}
-            </Text>
-            {(['ifBought', 'ifNot'] as const).map(line => (
-              <Row key={line}>
-                <LineKey {...LINES[line]} />
-                <Stack fill>
-                  <ValueRow
-                    variant="small"
-                    label={t(`cost.curve.${line}`)}
-                    value={format.money(point[line])}
-                    color={!stale && point[line].lt(0) ? 'over' : 'text'}
-                  />
-                </Stack>
-              </Row>
-            ))}
-          </DayStepper>
-          <Row spread wrap style={styles.foot}>
-            <Text
-              variant="small"
-              weight="medium"
-              color={daysBelowZero.length > 0 ? 'over' : 'secondary'}>
-              {lowest}
-            </Text>
-            <Button
-              variant="link"
-              label={t('cost.curve.update')}
-              onPress={onUpdateBalance}
-            />
-          </Row>
-        </>
-      )}
+      </Row>
     </CostCard>
   );
 }
 
 const styles = StyleSheet.create({
-  outdated: {opacity: 0.35},
   foot: {marginVertical: -space.sm, rowGap: 0},
 });

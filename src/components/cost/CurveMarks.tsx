@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Circle, G, Line, Text as SvgText} from 'react-native-svg';
 import {CURVE_DAYS, type Curve} from '../../rules/cost/curve';
-import {useTheme} from '../../styles';
-import {chartText} from './BalanceChart';
+import {useChartText, useTheme} from '../../styles';
 import type {ChartScale} from './chartScale';
 
 /** The paydays, red days, payments and the day being read, on top of the curve. */
@@ -17,6 +16,7 @@ export function CurveMarks({
 }) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const chartText = useChartText();
   const at = (day: number) => ({
     cx: x(day),
     cy: y(curve.points[day]?.ifBought.toNumber() ?? 0),
@@ -36,7 +36,7 @@ export function CurveMarks({
         <Circle key={day} {...at(day)} r={3} fill={colors.chartOver} />
       ))}
       {curve.paydays.map(day => {
-        const side = day > CURVE_DAYS * 0.75 ? -1 : 1;
+        const side = day > CURVE_DAYS * 0.6 ? -1 : 1;
         return (
           <G key={day}>
             <Circle
@@ -49,7 +49,10 @@ export function CurveMarks({
             <SvgText
               {...chartText}
               x={x(day) + side * 9}
-              y={Math.min(at(day).cy + 22, plot.bottom - 18)}
+              y={Math.min(
+                at(day).cy + 2 * chartText.fontSize,
+                plot.bottom - 18,
+              )}
               textAnchor={side > 0 ? 'start' : 'end'}
               fill={colors.good}>
               {t('cost.curve.payday')}

@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import type {Simulation} from '../../rules/cost/simulation';
-import {space, themedStyles} from '../../styles';
+import {layout, space, themedStyles, useDisplay} from '../../styles';
 import {BandCard, Button, Figure, Row, Text, Working} from '../base';
 import {WorkingToggle} from './CostCard';
 
 const WORKING_DAYS = 20;
+const HOURS_WIDTH = 130;
 
 function WorkingMonth({share}: {share: number}) {
   const styles = useStyles();
@@ -39,21 +40,23 @@ export function HoursHero({
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const {cramped, textScale} = useDisplay();
   const [open, setOpen] = useState(false);
   const title = t('cost.hours.title');
   const price = format.money(total);
   return (
     <BandCard role="group" aria-label={title}>
+      {cramped && <Row>{status}</Row>}
       <Row spread wrap>
         <Text variant="overline" color="onBand">
           {work ? title : t('cost.price')}
         </Text>
-        {status}
+        {!cramped && status}
       </Row>
       {work ? (
         <>
           <Row wrap align="baseline" style={styles.figures}>
-            <View style={styles.hours}>
+            <View style={[layout.fill, {minWidth: HOURS_WIDTH * textScale}]}>
               <Figure color="onBand">{format.hours(work.hours)}</Figure>
             </View>
             <Text variant="heading" weight="regular" color="onBand">
@@ -125,7 +128,6 @@ export function HoursHero({
 
 const useStyles = themedStyles(({colors}) => ({
   figures: {rowGap: 0, marginTop: -space.xs},
-  hours: {flex: 1, minWidth: 130},
   days: {flexDirection: 'row', gap: 3},
   day: {
     flex: 1,

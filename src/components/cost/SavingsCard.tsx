@@ -1,43 +1,54 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import type {SavingsPoint} from '../../rules/cost/savings';
 import type {Simulation} from '../../rules/cost/simulation';
 import {Bar, Row, Stack, Text} from '../base';
 import {CostCard} from './CostCard';
+import {useDisplay, layout} from '../../styles';
 
 export function SavingsBars({savings}: {savings: readonly SavingsPoint[]}) {
   const {t} = useTranslation();
   const format = useFormat();
   const most = savings.at(-1)?.value;
-  // The same room for each figure keeps the bars to one scale.
-  const figureWidth = {minWidth: most ? format.money(most).length * 8 : 0};
+  const {largeText, textScale} = useDisplay();
+  // The same room for each label and figure keeps the bars to one scale.
+  const labelWidth = {minWidth: 56 * textScale};
+  const figureWidth = {
+    minWidth: most ? format.money(most).length * 8 * textScale : 0,
+  };
   return (
     <Stack>
-      {savings.map(({years, value, gain}) => (
-        <Row key={years} wrap spread accessible>
-          <Text variant="small" color="secondary" style={styles.years}>
-            {t('cost.savings.years', {count: years})}
-          </Text>
-          <View style={styles.bar}>
-            <Bar
-              bare
-              whole={most}
-              parts={[
-                {value: value.minus(gain), color: 'chartGoodSoft'},
-                {value: gain, color: 'chartGood'},
-              ]}
-            />
-          </View>
-          <Text
-            variant="small"
-            weight="semibold"
-            align="right"
-            style={figureWidth}>
-            {format.money(value)}
-          </Text>
-        </Row>
-      ))}
+      {savings.map(({years, value, gain}) => {
+        const bar = (
+          <Bar
+            bare
+            whole={most}
+            parts={[
+              {value: value.minus(gain), color: 'chartGoodSoft'},
+              {value: gain, color: 'chartGood'},
+            ]}
+          />
+        );
+        return (
+          <Stack key={years} accessible gap="xs">
+            <Row wrap spread>
+              <Text variant="small" color="secondary" style={labelWidth}>
+                {t('cost.savings.years', {count: years})}
+              </Text>
+              {!largeText && <View style={layout.fill}>{bar}</View>}
+              <Text
+                variant="small"
+                weight="semibold"
+                align="right"
+                style={!largeText && figureWidth}>
+                {format.money(value)}
+              </Text>
+            </Row>
+            {largeText && bar}
+          </Stack>
+        );
+      })}
     </Stack>
   );
 }
@@ -71,8 +82,3 @@ export function SavingsCard({
     </CostCard>
   );
 }
-
-const styles = StyleSheet.create({
-  years: {minWidth: 56},
-  bar: {flex: 1, minWidth: 40},
-});

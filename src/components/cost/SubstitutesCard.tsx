@@ -2,10 +2,20 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import type {Simulation} from '../../rules/cost/simulation';
-import {layout, radius, themedStyles} from '../../styles';
+import {
+  layout,
+  radius,
+  themedStyles,
+  typeScale,
+  useDisplay,
+} from '../../styles';
 import {Icon, Row, Text} from '../base';
 import {CostCard, CostPrompt} from './CostCard';
 import {substituteIcon} from '../settings/substituteIcon';
+import {widestInEms} from '../../utils/textWidth';
+
+const NARROWEST_TILE = 76;
+const ICON_ROOM = 26;
 
 export function SubstitutesCard({
   cost: {substitutes, total},
@@ -17,6 +27,7 @@ export function SubstitutesCard({
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const {textScale} = useDisplay();
   const card = {
     icon: 'swap-horizontal-outline',
     tint: 'amber',
@@ -26,6 +37,11 @@ export function SubstitutesCard({
   if (substitutes.length === 0) {
     return <CostPrompt {...card} message={t('cost.substitutes.prompt')} />;
   }
+  const widestCount =
+    widestInEms(substitutes.map(({count}) => format.number(count))) *
+    typeScale.title.fontSize;
+  const minWidth =
+    Math.max(NARROWEST_TILE, widestCount + ICON_ROOM) * textScale;
   const working = () =>
     substitutes.map(({substitute, count}) => ({
       label: t('cost.substitutes.working'),
@@ -35,7 +51,10 @@ export function SubstitutesCard({
     <CostCard {...card} working={working}>
       <Row wrap align="stretch">
         {substitutes.map(({substitute, count}) => (
-          <View key={substitute.id} accessible style={styles.tile}>
+          <View
+            key={substitute.id}
+            accessible
+            style={[styles.tile, {flexBasis: minWidth}]}>
             <Row gap="xs">
               {count > 0 && (
                 <Icon
@@ -50,7 +69,11 @@ export function SubstitutesCard({
                 {count > 0 ? format.number(count) : t('common.lessThanOne')}
               </Text>
             </Row>
-            <Text variant="caption" color="secondary" align="center">
+            <Text
+              variant="caption"
+              color="secondary"
+              align="center"
+              numberOfLines={2}>
               {format.substitute(substitute, Math.max(1, count))}
             </Text>
           </View>
@@ -63,7 +86,6 @@ export function SubstitutesCard({
 const useStyles = themedStyles(({colors}) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -6,6 +6,7 @@ import type {Verdict} from '../../rules/cost/verdict';
 import type {Tint} from '../../styles';
 import type {Format} from '../../utils/format';
 import {Notice, type IconName, type RichMessage} from '../base';
+import {shortName} from '../../utils/shortName';
 
 const LOOKS: Record<Verdict['kind'], {icon: IconName; tint: Tint}> = {
   belowZero: {icon: 'alert-circle-outline', tint: 'red'},
@@ -51,7 +52,7 @@ function sentence(
       return {
         i18nKey,
         values: {
-          name: verdict.line.category.name,
+          name: shortName(verdict.line.category.name),
           amount: format.money(verdict.line.overrun),
         },
       };
@@ -61,7 +62,10 @@ function sentence(
     case 'goalDelay':
       return {
         i18nKey,
-        values: {name: verdict.goal.name, days: format.days(verdict.days)},
+        values: {
+          name: shortName(verdict.goal.name),
+          days: format.days(verdict.days),
+        },
       };
     case 'work':
       return {i18nKey, values: {hours: format.hours(verdict.hours)}};

@@ -37,7 +37,7 @@ export function BlockedSheet({
 
   function gain({completes, days, amount}: GoalOffer) {
     const effects = [
-      `+${format.money(amount)}`,
+      format.signed(amount),
       days !== undefined &&
         t('decisions.blocked.sooner', {days: format.days(days)}),
       completes && t('decisions.blocked.reached'),

@@ -8,6 +8,7 @@ import type {OpenItem} from '../../rules/records';
 import type {BuyChoices} from '../../store/thunks/decisions';
 import {useTheme} from '../../styles';
 import {Button, CheckRow, ListGroup, ListRow, Sheet} from '../base';
+import {shortName} from '../../utils/shortName';
 
 interface BuySheetProps {
   item: OpenItem;
@@ -39,7 +40,7 @@ export function BuySheet({
   const price = format.money(item.price);
   return (
     <Sheet
-      title={t('decisions.buy.title', {name: item.name})}
+      title={t('decisions.buy.title', {name: shortName(item.name)})}
       onClose={onClose}
       footer={
         <Button
@@ -74,7 +75,7 @@ export function BuySheet({
               icon="pie-chart-outline"
               tint="amber"
               label={t('decisions.buy.addToSpent')}
-              note={`${categoryName} +${price}`}
+              note={`${categoryName} ${format.signed(item.price)}`}
               checked={addToSpent}
               onChange={setAddToSpent}
             />

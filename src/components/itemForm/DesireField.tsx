@@ -1,18 +1,14 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
-import type {ChangeItemValues} from '../../hooks/useItemForm';
-import {radius, space, themedStyles} from '../../styles';
+import {radius, space, themedStyles, useDisplay} from '../../styles';
 import {Field, Row, StarPicker, Text} from '../base';
 
 const LEVELS = ['passing', 'mild', 'clear', 'strong', 'urgent'] as const;
-// Every level asks for the same room, so that choosing one never moves the form.
-const LEVEL_WIDTH = 76;
 
 interface DesireFieldProps {
   value: number;
-  locked: boolean;
-  onChange: ChangeItemValues;
+  locked?: boolean;
+  onChange(changes: {desire: number}): void;
 }
 
 export const DesireField = memo(function DesireStars({
@@ -22,25 +18,28 @@ export const DesireField = memo(function DesireStars({
 }: DesireFieldProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
+  const {cramped} = useDisplay();
   const label = t('itemForm.desire');
   const level = LEVELS[value - 1];
+  const words = level && t(`itemForm.desireLevels.${level}`);
   return (
-    <Field label={label}>
-      <Row wrap gap="none" style={[styles.box, !locked && styles.open]}>
+    <Field label={label} hint={cramped ? words : undefined}>
+      <Row gap="none" style={[styles.box, !locked && styles.open]}>
         <StarPicker
           label={label}
           value={value}
           disabled={locked}
           onChange={desire => onChange({desire})}
         />
-        <Text
-          variant="small"
-          color="secondary"
-          align="right"
-          style={[styles.level, {flexBasis: LEVEL_WIDTH * fontScale}]}>
-          {level && t(`itemForm.desireLevels.${level}`)}
-        </Text>
+        {!cramped && (
+          <Text
+            variant="small"
+            color="secondary"
+            align="right"
+            style={styles.level}>
+            {words}
+          </Text>
+        )}
       </Row>
     </Field>
   );
@@ -55,5 +54,5 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.rule,
   },
   open: {backgroundColor: colors.card},
-  level: {flexGrow: 1, paddingHorizontal: 10, paddingVertical: space.xs},
+  level: {flex: 1, paddingRight: 10},
 }));

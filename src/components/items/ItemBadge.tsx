@@ -5,6 +5,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {Item} from '../../rules/records';
 import {selectCategory} from '../../store/selectors/finances';
 import {IconBadge} from '../base';
+import {themedStyles, radius} from '../../styles';
 
 /** The item's photo, else its category's icon. */
 export function ItemBadge({
@@ -15,6 +16,7 @@ export function ItemBadge({
   size?: number;
 }) {
   const {files} = useServices();
+  const styles = useStyles();
   const category = useAppSelector(state =>
     selectCategory(state, item.categoryId),
   );
@@ -27,7 +29,7 @@ export function ItemBadge({
         source={{uri: files.uri('photos', photoPath)}}
         resizeMethod="resize"
         onError={() => setUnreadable(photoPath)}
-        style={{width: size, height: size, borderRadius: size / 2}}
+        style={[styles.photo, {width: size, height: size}]}
       />
     );
   }
@@ -39,3 +41,7 @@ export function ItemBadge({
     />
   );
 }
+
+const useStyles = themedStyles(({colors}) => ({
+  photo: {borderRadius: radius.round, borderWidth: 1, borderColor: colors.rule},
+}));

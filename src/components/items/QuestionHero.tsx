@@ -1,8 +1,9 @@
 import {View} from 'react-native';
 import type {Item} from '../../rules/records';
-import {radius, space, themedStyles} from '../../styles';
+import {radius, space, themedStyles, useDisplay} from '../../styles';
 import {Stack, Text} from '../base';
 import {ItemBadge} from './ItemBadge';
+import {shortName} from '../../utils/shortName';
 
 export function QuestionHero({
   item,
@@ -14,6 +15,8 @@ export function QuestionHero({
   facts: (string | undefined)[];
 }) {
   const styles = useStyles();
+  const {cramped} = useDisplay();
+  const onLines = cramped || shortName(item.name) !== item.name;
   return (
     <Stack align="center" style={styles.hero}>
       <View style={styles.ring}>
@@ -28,7 +31,7 @@ export function QuestionHero({
         {question}
       </Text>
       <Text variant="label" color="onBand" align="center">
-        {facts.filter(Boolean).join(' · ')}
+        {[item.name, ...facts.filter(Boolean)].join(onLines ? '\n' : ' · ')}
       </Text>
     </Stack>
   );

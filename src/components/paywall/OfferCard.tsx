@@ -2,10 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import type {Offer} from '../../rules/offers';
 import {isPack} from '../../rules/products';
-import {layout, space, themedStyles} from '../../styles';
+import {space, themedStyles, useDisplay} from '../../styles';
 import {Icon, IconBadge, Pill, Row, Stack, Text, TouchableCard} from '../base';
 import {SCENARIO_LOOKS} from '../scenarios/scenarioLooks';
 import {billingPeriod, productName} from './wording';
+
+const NAME_WIDTH = 96;
 
 const PLAN_ICONS = {
   yearly: 'calendar-outline',
@@ -24,6 +26,7 @@ export function OfferCard({offer, chosen, disabled, onPick}: OfferCardProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const {textScale} = useDisplay();
   const {product, standing, displayPrice} = offer;
   const forSale = standing === 'forSale';
   const period = billingPeriod(product);
@@ -55,7 +58,7 @@ export function OfferCard({offer, chosen, disabled, onPick}: OfferCardProps) {
         <IconBadge icon={PLAN_ICONS[product]} tint="indigo" />
       )}
       <Row fill spread wrap style={styles.lines}>
-        <Stack gap="none" style={layout.shrink}>
+        <Stack fill gap="none" style={{minWidth: NAME_WIDTH * textScale}}>
           <Text weight="medium">{name}</Text>
           {forSale && (
             <Text variant="small" color="secondary">

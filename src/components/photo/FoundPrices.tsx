@@ -30,7 +30,7 @@ export function FoundPrices({
             key={price}
             small
             grow
-            variant={rank === 0 ? 'primary' : 'outline'}
+            variant={rank === 0 ? 'soft' : 'outline'}
             label={format.money(price)}
             onPress={() => onChoose(price, keepPhoto)}
           />

@@ -1,24 +1,20 @@
-import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
-import {fonts, MAX_FONT_SCALE, typeScale, useTheme} from '../../styles';
+import {fonts, typeScale, useDisplay, useTheme} from '../../styles';
 import {drawColumnChart} from './drawings/columnChart';
 import type {ColumnChartView} from './view';
+import {useWidth} from '../../hooks/useWidth';
 
 const HEIGHT_WITHOUT_TEXT = 62;
 
 export function ColumnChart({chart}: {chart: ColumnChartView}) {
   const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
-  const [width, setWidth] = useState(0);
-  const fontSize =
-    typeScale.caption.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const {textScale} = useDisplay();
+  const {width, onLayout} = useWidth();
+  const fontSize = typeScale.caption.fontSize * textScale;
   const height = HEIGHT_WITHOUT_TEXT + 2 * fontSize;
   return (
-    <View
-      aria-hidden
-      style={{height}}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View aria-hidden style={{height}} onLayout={onLayout}>
       {width > 0 && (
         <SvgXml
           xml={

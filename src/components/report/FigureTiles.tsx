@@ -1,4 +1,4 @@
-import {Row, StatTile} from '../base';
+import {StatTile, StatTiles} from '../base';
 import type {Breakdown, FigureView, ReportView} from './view';
 
 interface FigureTilesProps extends Pick<ReportView, 'figures'> {
@@ -20,14 +20,14 @@ export function FigureTiles({figures, onOpen}: FigureTilesProps) {
   );
   return (
     <>
-      <Row gap="md" align="stretch">
+      <StatTiles>
         {tile(figures.blocked)}
         {tile(figures.regret)}
-      </Row>
-      <Row gap="md" align="stretch">
+      </StatTiles>
+      <StatTiles>
         {tile(figures.blockRate)}
         {tile(figures.bought)}
-      </Row>
+      </StatTiles>
     </>
   );
 }

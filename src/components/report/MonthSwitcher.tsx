@@ -3,7 +3,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {shiftMonth, type Month} from '../../rules/calendar';
 import {yearOf} from '../../rules/report/years';
-import {radius, space, themedStyles} from '../../styles';
+import {radius, space, themedStyles, useDisplay} from '../../styles';
 import {Figure, IconButton, Row, Touchable} from '../base';
 
 const FULL_NAME_FROM_WIDTH = 375;
@@ -25,6 +25,7 @@ export function MonthSwitcher({
   const format = useFormat();
   const styles = useStyles();
   const narrow = useWindowDimensions().width < FULL_NAME_FROM_WIDTH;
+  const {largeText} = useDisplay();
   const name = format.month(month);
   return (
     <Row gap="none" style={styles.switcher}>
@@ -41,7 +42,7 @@ export function MonthSwitcher({
         onPress={onChoose}
         style={[styles.name, narrow && styles.shortName]}>
         <Figure variant="small" weight="medium" color="onBand" align="center">
-          {narrow
+          {narrow || largeText
             ? t('report.month.short', {
                 month: format.shortMonth(month),
                 year: yearOf(month),

@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {decimal, money, sum, type Money} from '../../rules/money';
 import type {ScenarioRun} from '../../rules/records';
-import {layout} from '../../styles';
 import type {Format} from '../../utils/format';
-import {IconBadge, Row, Text, TouchableCard} from '../base';
+import {IconBadge, Row, Stack, Text, TouchableCard} from '../base';
 import {ComparedBars, type ComparedAmount} from './ComparedBars';
 import {Lock} from './ScenarioCard';
 import {SCENARIO_LOOKS} from './scenarioLooks';
@@ -82,19 +81,15 @@ export function SavedRunCard({run, locked, onPress}: SavedRunCardProps) {
       ].join('. ')}
       onPress={onPress}>
       <Row>
-        <IconBadge {...SCENARIO_LOOKS[run.type]} size={28} />
-        <Row fill spread wrap gap="xs">
-          <Text
-            variant="label"
-            weight="medium"
-            numberOfLines={2}
-            style={layout.shrink}>
+        <IconBadge {...SCENARIO_LOOKS[run.type]} size={36} />
+        <Stack fill gap="none">
+          <Text variant="label" weight="medium" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" color="secondary">
             {date}
           </Text>
-        </Row>
+        </Stack>
         {locked && <Lock />}
       </Row>
       <ComparedBars pair={pair} />

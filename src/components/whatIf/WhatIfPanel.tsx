@@ -4,7 +4,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {plusDays, type LocalDate} from '../../rules/calendar';
 import type {ItemCost} from '../../rules/cost/whatIf';
 import type {Money} from '../../rules/money';
-import {layout, space} from '../../styles';
+import {layout, space, useDisplay} from '../../styles';
 import {
   Button,
   Choices,
@@ -37,19 +37,22 @@ export function WhatIfPanel({
 }: WhatIfPanelProps) {
   const {t} = useTranslation();
   const format = useFormat();
+  const {largeText} = useDisplay();
   const {
     question,
     plan: {price, daysFromNow = 0},
   } = whatIf;
   return (
     <Stack role="group" aria-label={t('whatIf.open')}>
-      <Row style={styles.header}>
+      <Row spread style={styles.header}>
         <Text variant="cardTitle" role="heading">
           {t('whatIf.open')}
         </Text>
-        <Text variant="caption" color="secondary" style={layout.fill}>
-          {t('whatIf.nothingSaved')}
-        </Text>
+        {!largeText && (
+          <Text variant="caption" color="secondary" style={layout.fill}>
+            {t('whatIf.nothingSaved')}
+          </Text>
+        )}
         <IconButton
           icon="close-outline"
           color="secondary"

@@ -10,7 +10,7 @@ import type {RowAction} from '../../rules/wishList/actions';
 import type {Entry} from '../../rules/wishList/entries';
 import type {SortOrder} from '../../rules/wishList/order';
 import {layout, space} from '../../styles';
-import {EmptyState, LongList, SectionHeader} from '../base';
+import {EmptyState, LongList, SectionHeader, ValueRow} from '../base';
 import {ADD_BUTTON_CLEARANCE} from './AddButton';
 import {MonthRow} from './MonthRow';
 import {NoMatches} from './SearchField';
@@ -90,7 +90,16 @@ export const EntryList = memo(function Entries({
       }
       switch (entry.kind) {
         case 'group':
-          return (
+          return entry.month ? (
+            <View style={styles.inMonth}>
+              <ValueRow
+                quiet
+                variant="small"
+                label={t(`common.status.${entry.status}`)}
+                value={format.money(entry.total)}
+              />
+            </View>
+          ) : (
             <SectionHeader
               title={t(`common.status.${entry.status}`)}
               note={format.money(entry.total)}
@@ -139,4 +148,7 @@ export const EntryList = memo(function Entries({
   );
 });
 
-const styles = StyleSheet.create({entry: {paddingTop: space.sm}});
+const styles = StyleSheet.create({
+  entry: {paddingTop: space.sm},
+  inMonth: {paddingHorizontal: space.lg},
+});

@@ -30,7 +30,7 @@ export function MonthRow({
       style={styles.row}>
       <Row fill spread wrap>
         <Stack gap="none" style={layout.shrink}>
-          <Text weight="medium">{name}</Text>
+          <Text variant="cardTitle">{name}</Text>
           <Text variant="small" color="secondary">
             {counts}
           </Text>

@@ -115,10 +115,12 @@ export function NeedsStrip({
           aria-expanded={expanded}
           onPress={() => setExpanded(!expanded)}
           style={styles.toggle}>
-          <Text
-            variant="small"
-            weight="semibold"
-            color={tint}>{`+${others}`}</Text>
+          {!expanded && (
+            <Text
+              variant="small"
+              weight="semibold"
+              color={tint}>{`+${others}`}</Text>
+          )}
           <Icon
             name={expanded ? 'chevron-up' : 'chevron-down'}
             size={16}

@@ -9,6 +9,7 @@ import {
   themedStyles,
   TOUCH_TARGET,
   typeScale,
+  useDisplay,
   useTheme,
 } from '../../styles';
 import {EmptyState, Icon, IconButton} from '../base';
@@ -23,12 +24,15 @@ export function SearchField({query, onChange, autoFocus}: SearchFieldProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors, scheme} = useTheme();
+  const {largeText} = useDisplay();
   return (
     <View style={styles.box}>
       <Icon name="search-outline" size={18} color="secondary" />
       <TextInput
         aria-label={t('wishList.search.label')}
-        placeholder={t('wishList.search.placeholder')}
+        placeholder={t(
+          `wishList.search.${largeText ? 'label' : 'placeholder'}`,
+        )}
         placeholderTextColor={colors.secondary}
         value={query}
         onChangeText={onChange}
@@ -73,6 +77,8 @@ const useStyles = themedStyles(({colors}) => ({
     alignItems: 'center',
     paddingLeft: 14,
     borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.rule,
     backgroundColor: colors.card,
   },
   input: {

@@ -22,9 +22,9 @@ export const cost = {
     belowZeroLater:
       '{{buying}} puts you <b>below zero</b> within the 30 days after it.',
     overBudget:
-      'This leaves {{name}} <b>{{amount}} over budget</b> this month.',
+      'This leaves “{{name}}” <b>{{amount}} over budget</b> this month.',
     tight: 'It fits, but only just: your balance dips to <b>{{amount}}</b>.',
-    goalDelay: 'This pushes {{name}} back by <b>{{days}}</b>.',
+    goalDelay: 'This pushes “{{name}}” back by <b>{{days}}</b>.',
     work: 'You would work <b>{{hours}}</b> to pay for this.',
     fits: 'This <b>fits comfortably</b>. You keep at least {{amount}} over the next 30 days.',
     needsBalance: 'Update your balance below to see whether this fits.',
@@ -48,9 +48,9 @@ export const cost = {
   savings: {
     title: 'If you invested it',
     rate: 'at {{rate}} a year',
-    years_one: '{{count}} year',
-    years_other: '{{count}} years',
-    working: 'Compounded over {{months}} months',
+    years_one: '{{count}}\u00a0year',
+    years_other: '{{count}}\u00a0years',
+    working: 'Compounded over {{months}}\u00a0months',
     input: 'Edit expected return',
   },
   squeeze: {
@@ -80,6 +80,8 @@ export const cost = {
     title: 'Next 30 days',
     fromToday: 'balance from today',
     from: 'balance from {{date}}',
+    entered: 'Balance on {{date}}',
+    estimated: 'Estimated for today',
     payday: 'Payday',
     ifBought: 'If you buy',
     ifNot: 'If you don’t',

@@ -26,9 +26,9 @@ export const itemForm = {
   locked:
     'Price, desire and source stay as they were when you decided, so that your reports do not change.',
   cooling: {
-    starts: 'This one will cool for <b>{{hours}} h</b>, until {{until}}.',
+    starts: 'This one will cool for <b>{{hours}}\u00a0h</b>, until {{until}}.',
     restarts:
-      'With this change it will cool for <b>{{hours}} h</b> from now, until {{until}}.',
+      'With this change it will cool for <b>{{hours}}\u00a0h</b> from now, until {{until}}.',
     continues: 'This one keeps cooling until <b>{{until}}</b>.',
   },
 };

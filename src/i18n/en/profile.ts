@@ -26,8 +26,8 @@ export const profile = {
   worth: {
     title: 'An hour of your work',
     unknown: 'Enter your pay and hours to see it.',
-    month: '{{amount}} a month for {{hours}} h',
-    needsHours: 'Add your hours to see the month.',
+    month: '{{amount}} a month for {{hours}}\u00a0h',
+    needsHours: 'Add your hours to see your monthly pay.',
   },
   groups: {
     work: {title: 'Work', note: 'turns prices into hours'},

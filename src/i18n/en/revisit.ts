@@ -9,11 +9,11 @@ export const revisit = {
     store: '{{day}}, in a store',
     other: 'Added: {{day}}',
   },
-  cooledFor: 'cooled for {{hours}} h',
+  cooledFor: 'cooled for {{hours}}\u00a0h',
   boughtOn: 'bought {{date}}',
   work: 'Work',
   overBudget: 'Over budget',
-  invested: 'In {{years}} years',
+  invested: 'In {{years}}\u00a0years',
   sameAs: 'Same as',
   record:
     'You regretted <b>{{regretted}} of {{answered}}</b> things you bought{{after}}.',

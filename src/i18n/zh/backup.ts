@@ -11,10 +11,10 @@ export const backup: typeof en.backup = {
     headline: '欢迎回来',
     lead: '先在旧手机的 Afterwant 设置里备份，把文件发到这台手机，再在这里选择它。',
   },
-  purchases: '备份不含 Pro 和场景包，它们跟随你的应用商店账号。',
-  limits: '一份备份最多 {{items}} 件物品，含照片不超过 {{gigabytes}} GB。',
+  purchases: '备份不含 Pro 和场景包，它们跟随你的应用商店账户。',
+  limits: '一份备份最多 {{items}} 条心愿，含照片不超过 {{gigabytes}} GB。',
   contents: {
-    items: '物品',
+    items: '心愿',
     photos: '照片',
     categories: '预算',
     goals: '目标',
@@ -32,7 +32,7 @@ export const backup: typeof en.backup = {
     tooManyPhotos:
       '加上照片后备份会超过 {{gigabytes}} GB，可以只备份其余数据。',
     tooManyRecords:
-      '一份备份最多 {{items}} 件物品、{{megabytes}} MB 记录。请删除一些旧物品后重试。',
+      '一份备份最多 {{items}} 条心愿、{{megabytes}} MB 记录。请删除一些旧心愿后重试。',
   },
   restore: {
     title: '从文件恢复',
@@ -47,9 +47,9 @@ export const backup: typeof en.backup = {
     madeOn: '{{date}} {{time}}',
     also: '个人资料、替代消费和设置也会一并恢复。',
     missingPhotos_one:
-      '文件中缺少 {{photos}} 张照片，对应物品恢复后将没有照片。',
+      '文件中缺少 {{photos}} 张照片，对应心愿恢复后将没有照片。',
     missingPhotos_other:
-      '文件中缺少 {{photos}} 张照片，对应物品恢复后将没有照片。',
+      '文件中缺少 {{photos}} 张照片，对应心愿恢复后将没有照片。',
     start: '恢复这份备份',
     running: '正在恢复',
   },
@@ -71,7 +71,7 @@ export const backup: typeof en.backup = {
     severalBackups: 'zip 文件里有多份备份，请单独压缩需要的那一份。',
     fileTooLarge: '文件太大，备份最大为 {{gigabytes}} GB。',
     recordsTooLarge: '文件太大，备份中的记录最大为 {{megabytes}} MB。',
-    tooManyItems: '文件中的物品超过了 {{items}} 件。',
+    tooManyItems: '文件中的心愿超过了 {{items}} 条。',
     invalidValue: '文件中 {{place}} 的值缺失或无效。',
     tooLong:
       '{{place}} 的文字太长。名称最多 {{nameLength}} 字，备注最多 {{noteLength}} 字。',

@@ -29,7 +29,7 @@ export const cost: typeof en.cost = {
   hours: {
     title: '相当于工作',
     share: '占你每月工时的 {{percent}}',
-    months: '相当于工作 {{months}} 个月',
+    months: '相当于工作 {{months}}\u00a0个月',
     prompt: '填写收入，看看它值你多少小时的工作。',
     working: '价格 × 工时 ÷ 这些工时的收入',
     input: '修改收入',
@@ -43,9 +43,9 @@ export const cost: typeof en.cost = {
   savings: {
     title: '如果拿去理财',
     rate: '年化 {{rate}}',
-    years_one: '{{count}} 年',
-    years_other: '{{count}} 年',
-    working: '按月复利，共 {{months}} 个月',
+    years_one: '{{count}}\u00a0年',
+    years_other: '{{count}}\u00a0年',
+    working: '按月复利，共 {{months}}\u00a0个月',
     input: '修改预期收益率',
   },
   squeeze: {
@@ -74,6 +74,8 @@ export const cost: typeof en.cost = {
     title: '未来 30 天',
     fromToday: '余额更新于今天',
     from: '余额更新于 {{date}}',
+    entered: '{{date}}的余额',
+    estimated: '估算今天的余额',
     payday: '发薪日',
     ifBought: '如果买',
     ifNot: '如果不买',

@@ -17,7 +17,7 @@ export const decisions: typeof en.decisions = {
   },
   blocked: {
     title: '已放弃「{{name}}」',
-    titleMany: '已放弃 {{number}} 件',
+    titleMany: '已放弃 {{number}}\u00a0件',
     kept: '这笔钱留下来了。',
     keptWithHours: '这笔钱留下来了，相当于工作 {{hours}}。',
     offer: '存进一个目标？',

@@ -27,8 +27,8 @@ export const itemForm: typeof en.itemForm = {
   notePlaceholder: '为什么现在想要？',
   locked: '已经做了决定，价格、心动程度和来源不再改动，以免影响月报。',
   cooling: {
-    starts: '保存后冷静 <b>{{hours}} 小时</b>，到{{until}} 结束。',
-    restarts: '修改后将重新冷静 <b>{{hours}} 小时</b>，到{{until}} 结束。',
+    starts: '保存后冷静 <b>{{hours}}\u00a0小时</b>，到{{until}} 结束。',
+    restarts: '修改后将重新冷静 <b>{{hours}}\u00a0小时</b>，到{{until}} 结束。',
     continues: '冷静期不变，到<b>{{until}}</b> 结束。',
   },
 };

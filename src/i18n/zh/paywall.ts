@@ -47,7 +47,7 @@ export const paywall: typeof en.paywall = {
     otherPacks: '其他场景',
   },
   plans: {monthly: '连续包月', yearly: '连续包年', lifetime: '永久版'},
-  billed: {monthly: '每月', yearly: '每年', once: '一次付费'},
+  billed: {monthly: '/ 月', yearly: '/ 年', once: '一次付费'},
   saving: '省 {{percent}}',
   standing: {owned: '已购买', current: '当前方案', included: '已包含'},
   action: {

@@ -21,7 +21,7 @@ export const profile: typeof en.profile = {
   worth: {
     title: '你的时薪',
     unknown: '填写收入和工时后显示',
-    month: '每月工作 {{hours}} 小时，收入 {{amount}}',
+    month: '每月工作 {{hours}}\u00a0小时，收入 {{amount}}',
     needsHours: '填写工时后可算出月收入',
   },
   groups: {

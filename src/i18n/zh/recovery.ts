@@ -26,7 +26,7 @@ export const recovery: typeof en.recovery = {
   startAgain: {
     start: '重新开始',
     title: '清空数据并重新开始？',
-    message: '所有记录和照片都会被永久删除。已购内容仍保留在你的商店账号中。',
+    message: '所有记录和照片都会被永久删除。已购内容仍保留在你的商店账户中。',
     confirm: '全部删除',
     failed: '无法写入手机存储，数据没有被删除。',
   },

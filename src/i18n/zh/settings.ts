@@ -29,7 +29,7 @@ export const settings: typeof en.settings = {
   privacy: {title: '隐私', note: '数据只保存在本机，不上传、不收集'},
   terms: '使用条款',
   version: '版本 {{version}}',
-  deleteNamed: '删除“{{name}}”？',
+  deleteNamed: '删除「{{name}}」？',
   deleteAll: {
     action: '删除全部数据',
     title: '删除全部数据？',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const substitutes: typeof en.substitutes = {
   title: '替代消费',
-  intro: '每个心愿都会换算成：同样的钱能买多少这些东西。',
+  intro: '每个心愿都会换算成日常消费，看看同样的钱还能买什么。',
   buys: '{{amount}} 可换 {{number}} 份',
   buysNone: '{{amount}} 不够一份',
   add: '添加替代消费',

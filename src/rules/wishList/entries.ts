@@ -12,6 +12,8 @@ export interface GroupHeading {
   status: Item['status'];
   count: number;
   total: Decimal;
+  /** The unfolded month that the group lies in. */
+  month?: Month;
 }
 
 export interface MonthOfDecisions {
@@ -31,14 +33,15 @@ export interface MonthFold extends MonthOfDecisions {
 export type Entry =
   Item | GroupHeading | MonthFold | {kind: 'earlier'; id: string};
 
-/** Each status that has items, under its heading, in the order given. `scope` keeps the headings' ids apart. */
-export function statusGroups(items: readonly Item[], scope = ''): Entry[] {
+/** Each status that has items, under its heading, in the order given. */
+export function statusGroups(items: readonly Item[], month?: Month): Entry[] {
   const groups = STATUSES.map((status): Entry[] => {
     const members = items.filter(item => item.status === status);
     const heading: Entry[] = [
       {
         kind: 'group',
-        id: `group:${status}${scope}`,
+        id: `group:${status}${month ?? ''}`,
+        month,
         status,
         count: members.length,
         total: totalPrice(members),

@@ -1,4 +1,5 @@
 import type {Theme} from '../../../styles/themes';
+import {widestInEms} from '../../../utils/textWidth';
 import type {ColumnChartView} from '../view';
 import {markup, type Markup} from './markup';
 
@@ -9,6 +10,7 @@ const SMALLEST_TEXT = 9;
 const DIGIT_EMS = 0.6;
 /** Room for "Sept", "Wed" or "12月". */
 const LABEL_EMS = 2.4;
+const SPARSE_LABEL_COLUMNS = 5;
 
 interface Canvas {
   width: number;
@@ -33,9 +35,18 @@ export function drawColumnChart(
   const allLabelled = columns.every(({label}) => label);
   const labelSize = allLabelled
     ? Math.min(fontSize, barWidth / LABEL_EMS)
-    : Math.min(fontSize, step);
+    : Math.min(
+        fontSize,
+        (SPARSE_LABEL_COLUMNS * step) /
+          widestInEms(columns.map(({label = ''}) => label)),
+      );
   const longestFigure = Math.max(...columns.map(({figure}) => figure.length));
-  const figureSize = Math.min(fontSize, barWidth / (longestFigure * DIGIT_EMS));
+  // Over many narrow columns, 1 beside 1 would read as 11. So only the top one has a figure.
+  const figureRoom = allLabelled ? barWidth : 2 * barWidth;
+  const figureSize = Math.min(
+    fontSize,
+    figureRoom / (longestFigure * DIGIT_EMS),
+  );
 
   const shapes = columns.map(({value, figure, label, stressed}, index) => {
     const left = index * step;
@@ -49,6 +60,7 @@ export function drawColumnChart(
     return [
       markup`<rect x="${left}" y="${baseline - rise}" width="${barWidth}" height="${rise}" rx="${Math.min(4, rise / 2, barWidth / 3)}" fill="${stressed ? colors[hue] : resting}"/>`,
       value > 0 &&
+        (allLabelled || stressed) &&
         figureSize >= SMALLEST_TEXT &&
         text(figure, baseline - rise - 5, figureSize),
       label && text(label, height - 3, labelSize),

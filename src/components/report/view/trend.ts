@@ -1,6 +1,8 @@
 import type {MonthReport} from '../../../rules/report/monthReport';
 import type {ColumnChartView, Wording} from './types';
 
+const BRIEF_FROM = 10_000;
+
 export function describeTrend(
   {trend, trendTotal, month: shown}: MonthReport,
   {t, format}: Wording,
@@ -23,7 +25,9 @@ export function describeTrend(
     hue: 'chartGood',
     columns: trend.map(({month, blockedTotal}) => ({
       value: blockedTotal.toNumber(),
-      figure: format.number(blockedTotal),
+      figure: blockedTotal.lt(BRIEF_FROM)
+        ? format.number(blockedTotal)
+        : format.brief(blockedTotal),
       label: format.shortMonth(month),
       stressed: month === shown,
     })),

@@ -37,7 +37,7 @@ export function GoalGainsCard({run}: {run: RunOf<'bonus'>}) {
             <ValueRow
               quiet
               variant="caption"
-              label={`+${format.money(amount)}`}
+              label={format.signed(amount)}
               value={
                 reached.gte(goal.target)
                   ? t('scenarios.bonus.completes')

@@ -71,7 +71,9 @@ export function BonusResult(props: BonusResultProps) {
         amount: remaining.abs(),
         notes: [
           t('scenarios.bonus.ofBonus', {amount: format.money(inputs.amount)}),
-          t('scenarios.bonus.keptNote', {amount: format.money(setAside)}),
+          t('scenarios.bonus.plannedNote', {
+            amount: format.money(setAside.plus(result.toWishes)),
+          }),
         ],
       }}
       working={bonusWorking(run, t, format)}

@@ -4,8 +4,8 @@ import {decimal} from '../../../rules/money';
 import {
   Notice,
   RichText,
-  Row,
   StatTile,
+  StatTiles,
   TitledCard,
   ValueRow,
 } from '../../base';
@@ -61,7 +61,7 @@ export function CarResult(props: ResultProps<'car'>) {
           />
         )}
       </Notice>
-      <Row align="stretch" gap="md">
+      <StatTiles>
         <StatTile
           label={t('scenarios.car.monthlyCash')}
           value={format.money(result.monthlyCash)}
@@ -76,7 +76,7 @@ export function CarResult(props: ResultProps<'car'>) {
           value={format.money(result.upFront)}
           note={t('scenarios.car.upFrontNote')}
         />
-      </Row>
+      </StatTiles>
       <TitledCard
         icon="pie-chart-outline"
         tint="indigo"
@@ -99,9 +99,7 @@ export function CarResult(props: ResultProps<'car'>) {
             label: point.years
               ? years(point.years, 'yearsShort')
               : t('scenarios.car.bought'),
-            value: format.compact(
-              decimal(point.value).toSignificantDigits(3).toNumber(),
-            ),
+            value: format.brief(point.value),
             parts: [
               {
                 amount: point.value,

@@ -3,7 +3,7 @@ import {useFormat} from '../../../hooks/useFormat';
 import {decimal} from '../../../rules/money';
 import type {CartOption, RunOf} from '../../../rules/records';
 import {subtotalOf} from '../../../rules/scenarios/cart';
-import {Divider, Stack, Text, TitledCard, ValueRow} from '../../base';
+import {Bar, Divider, Stack, Text, TitledCard, ValueRow} from '../../base';
 import {SqueezeBar} from '../../cost/SqueezeCard';
 import {CartLineRow} from './CartLineRow';
 
@@ -49,23 +49,30 @@ export function CartDelayCard({options}: OptionsProps) {
       tint="pink"
       title={t('scenarios.cart.delay')}>
       {options[0].delays.map((goal, index) => (
-        <Stack key={goal.goalId} gap="xs">
+        <Stack key={goal.goalId}>
           <Text variant="label" weight="medium">
             {goal.name}
           </Text>
           {options.map(({label, delays}) => {
             const days = delays[index]?.days;
             return (
-              <ValueRow
-                key={label}
-                variant="small"
-                label={label}
-                value={
-                  days === undefined
-                    ? t('common.cannotEstimate')
-                    : t('scenarios.cart.later', {days: format.days(days)})
-                }
-              />
+              <Stack key={label} gap="xs">
+                <ValueRow
+                  variant="small"
+                  label={label}
+                  value={
+                    days === undefined
+                      ? t('common.cannotEstimate')
+                      : t('cost.goals.later', {days: format.days(days)})
+                  }
+                />
+                {days !== undefined && (
+                  <Bar
+                    whole={Math.max(days, goal.days ?? 0)}
+                    parts={[{value: days, color: 'star'}]}
+                  />
+                )}
+              </Stack>
             );
           })}
         </Stack>

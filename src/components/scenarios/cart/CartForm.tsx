@@ -1,11 +1,11 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../../hooks/useFormat';
 import type {CartLine} from '../../../rules/records';
 import {lineTotal, subtotalOf} from '../../../rules/scenarios/cart';
 import {upsert, without} from '../../../store/lists';
-import {layout, MAX_FONT_SCALE, space} from '../../../styles';
+import {layout, space, useDisplay} from '../../../styles';
 import {
   EmptyState,
   FieldError,
@@ -45,7 +45,7 @@ export function CartForm({
   const {t} = useTranslation();
   const format = useFormat();
   const form = useScenarioForm(cartSchema, cartValues(run, format), onSubmit);
-  const {fontScale} = useWindowDimensions();
+  const {textScale} = useDisplay();
   const [editing, setEditing] = useState<CartLine>();
   const {lines} = form.values;
   const subtotal = useMemo(() => subtotalOf(lines), [lines]);
@@ -71,32 +71,6 @@ export function CartForm({
         <FormIntro type="cart" />
       </Hero>
       <Stack gap="md" style={[layout.column, styles.header]}>
-        <RunNameField form={form} />
-        <FoldedFields
-          label={t('scenarios.cart.more')}
-          form={form}
-          names={TERM_PAIRS.flat()}>
-          {TERM_PAIRS.map(pair => (
-            <Row key={pair[0]} wrap gap="md" align="flex-start">
-              {pair.map(name => (
-                <View
-                  key={name}
-                  style={[
-                    layout.fill,
-                    {
-                      minWidth:
-                        TERM_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
-                    },
-                  ]}>
-                  <MoneyField
-                    label={t(`scenarios.cart.fields.${name}`)}
-                    {...form.field(name)}
-                  />
-                </View>
-              ))}
-            </Row>
-          ))}
-        </FoldedFields>
         <SectionHeader
           title={t('scenarios.cart.inCart')}
           count={lines.length || undefined}
@@ -116,6 +90,31 @@ export function CartForm({
         )}
       </Stack>
     </>
+  );
+
+  const terms = (
+    <Stack gap="md" style={[layout.column, styles.terms]}>
+      <FoldedFields
+        label={t('scenarios.cart.more')}
+        form={form}
+        names={TERM_PAIRS.flat()}>
+        {TERM_PAIRS.map(pair => (
+          <Row key={pair[0]} wrap gap="md" align="flex-start">
+            {pair.map(name => (
+              <View
+                key={name}
+                style={[layout.fill, {minWidth: TERM_WIDTH * textScale}]}>
+                <MoneyField
+                  label={t(`scenarios.cart.fields.${name}`)}
+                  {...form.field(name)}
+                />
+              </View>
+            ))}
+          </Row>
+        ))}
+      </FoldedFields>
+      <RunNameField form={form} />
+    </Stack>
   );
 
   return (
@@ -139,6 +138,7 @@ export function CartForm({
         data={lines}
         keyExtractor={line => line.id}
         ListHeaderComponent={header}
+        ListFooterComponent={terms}
         renderItem={renderLine}
       />
       {editing && (
@@ -162,4 +162,5 @@ export function CartForm({
 const styles = StyleSheet.create({
   header: {paddingTop: space.lg, paddingBottom: space.md},
   line: {paddingBottom: space.sm},
+  terms: {paddingTop: space.xs, paddingBottom: space.lg},
 });

@@ -12,11 +12,11 @@ import {
   Notice,
   Row,
   Sheet,
-  StarPicker,
   TextField,
 } from '../../base';
 import {lineSchema} from './cartFields';
 import {nextKey} from '../../../utils/nextKey';
+import {DesireField} from '../../itemForm/DesireField';
 
 interface CartLineSheetProps {
   /** Absent for a new line. */
@@ -117,13 +117,10 @@ export function CartLineSheet({
         inputMode="numeric"
         {...form.field('quantity')}
       />
-      <Field label={t('scenarios.cart.line.desire')}>
-        <StarPicker
-          label={t('scenarios.cart.line.desire')}
-          value={desire}
-          onChange={level => form.set('desire', level)}
-        />
-      </Field>
+      <DesireField
+        value={desire}
+        onChange={changes => form.set('desire', changes.desire)}
+      />
       {categories.length > 0 && (
         <Field optional label={t('scenarios.cart.line.category')}>
           <Choices

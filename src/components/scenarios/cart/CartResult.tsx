@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal, sum} from '../../../rules/money';
 import {cartVerdict} from '../../../rules/scenarios/cart';
-import {Notice, Row, StatTile, TitledCard} from '../../base';
+import {Notice, StatTile, StatTiles, TitledCard} from '../../base';
 import {Columns} from '../charts/Columns';
 import {Legend} from '../charts/Legend';
 import {ResultPage, type ResultProps} from '../ResultPage';
@@ -84,7 +84,7 @@ export function CartResult(props: ResultProps<'cart'> & SetUpProps) {
         )}
       </TitledCard>
       {everything.hours ? (
-        <Row align="stretch" gap="md">
+        <StatTiles>
           {options.map(option => (
             <StatTile
               key={option.label}
@@ -92,7 +92,7 @@ export function CartResult(props: ResultProps<'cart'> & SetUpProps) {
               value={format.hours(decimal(option.hours ?? 0))}
             />
           ))}
-        </Row>
+        </StatTiles>
       ) : (
         <Notice
           icon="time-outline"

@@ -1,11 +1,17 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {G, Line, Rect, Text as SvgText} from 'react-native-svg';
 import {larger, sum, type Amount} from '../../../rules/money';
-import {fonts, useTheme, type ColorName} from '../../../styles';
-import {Stack} from '../../base';
-import {chartText, LineKey} from '../../cost/BalanceChart';
+import {
+  fonts,
+  useChartText,
+  useDisplay,
+  useTheme,
+  type ColorName,
+} from '../../../styles';
+import {Bar, Stack, ValueRow} from '../../base';
+import {LineKey} from '../../cost/BalanceChart';
 import {Key} from './Legend';
+import {useWidth} from '../../../hooks/useWidth';
 
 export interface Column {
   label: string;
@@ -32,12 +38,12 @@ const DASH = '4 3';
 const stackOf = (parts: Column['parts']) =>
   sum(parts.map(({amount}) => larger(amount, 0))).toNumber();
 
-export function Columns({label, columns, level}: ColumnsProps) {
+function Upright({label, columns, level, most}: ColumnsProps & {most: number}) {
   const {colors} = useTheme();
-  const [width, setWidth] = useState(0);
+  const chartText = useChartText();
+  const {width, onLayout} = useWidth();
   const levelAt = Number(level?.amount ?? 0);
-  const most =
-    Math.max(levelAt, ...columns.map(({parts}) => stackOf(parts))) || 1;
+
   const y = (amount: number) => BASE - (amount / most) * (BASE - TOP);
   const slot = width / columns.length;
   const thickness = Math.min(WIDEST_COLUMN, slot * 0.66);
@@ -89,7 +95,7 @@ export function Columns({label, columns, level}: ColumnsProps) {
         role="img"
         aria-label={`${label}. ${columns.map(column => `${column.label} ${column.value}`).join('; ')}`}
         style={styles.chart}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        onLayout={onLayout}>
         {width > 0 && (
           <Svg width={width} height={HEIGHT}>
             <Line x2={width} y1={BASE} y2={BASE} stroke={colors.rule} />
@@ -114,6 +120,29 @@ export function Columns({label, columns, level}: ColumnsProps) {
         />
       )}
     </Stack>
+  );
+}
+
+/** Large text finds no room under a column, so the columns then lie down as bars. */
+export function Columns(props: ColumnsProps) {
+  const {columns, level} = props;
+  const most =
+    Math.max(
+      Number(level?.amount ?? 0),
+      ...columns.map(({parts}) => stackOf(parts)),
+    ) || 1;
+  return useDisplay().largeText ? (
+    columns.map(({label, value, parts}) => (
+      <Stack key={label} accessible gap="xs">
+        <ValueRow variant="small" label={label} value={value} />
+        <Bar
+          whole={most}
+          parts={parts.map(({amount, color}) => ({value: amount, color}))}
+        />
+      </Stack>
+    ))
+  ) : (
+    <Upright {...props} most={most} />
   );
 }
 

@@ -2,10 +2,16 @@ import {View} from 'react-native';
 import Svg, {Circle, Text as SvgText} from 'react-native-svg';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal, sum, type Money} from '../../../rules/money';
-import {fonts, layout, useTheme, type ColorName} from '../../../styles';
+import {
+  fonts,
+  layout,
+  useChartText,
+  useTheme,
+  type ColorName,
+} from '../../../styles';
 import {Stack} from '../../base';
-import {chartText} from '../../cost/BalanceChart';
 import {LegendRow} from './Legend';
+import {widthInEms} from '../../../utils/textWidth';
 
 export interface Slice {
   label: string;
@@ -16,6 +22,7 @@ export interface Slice {
 const SIZE = 168;
 const CENTRE = SIZE / 2;
 const THICKNESS = 20;
+const HOLE = SIZE - 2 * THICKNESS - 12;
 const RADIUS = CENTRE - THICKNESS / 2;
 const ROUND = 2 * Math.PI * RADIUS;
 
@@ -23,6 +30,7 @@ const ROUND = 2 * Math.PI * RADIUS;
 export function Donut({slices}: {slices: readonly Slice[]}) {
   const {colors} = useTheme();
   const format = useFormat();
+  const chartText = useChartText();
   const drawn = slices.filter(({amount}) => decimal(amount).gt(0));
   const amounts = drawn.map(({amount}) => amount);
   const total = sum(amounts);
@@ -67,7 +75,11 @@ export function Donut({slices}: {slices: readonly Slice[]}) {
               <SvgText
                 {...chartText}
                 x={CENTRE}
-                y={CENTRE + 22}
+                y={CENTRE + 11 + chartText.fontSize}
+                fontSize={Math.min(
+                  chartText.fontSize,
+                  HOLE / widthInEms(largest.label),
+                )}
                 textAnchor="middle"
                 fill={colors.secondary}>
                 {largest.label}

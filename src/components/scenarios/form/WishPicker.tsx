@@ -5,15 +5,9 @@ import {useFormat} from '../../../hooks/useFormat';
 import type {Item} from '../../../rules/records';
 import {searchAmong} from '../../../rules/wishList/search';
 import {space} from '../../../styles';
-import {
-  Button,
-  CheckRow,
-  EmptyState,
-  LongList,
-  Sheet,
-  TextField,
-} from '../../base';
+import {Button, CheckRow, ListGroup, LongList, Sheet} from '../../base';
 import {ItemBadge} from '../../items/ItemBadge';
+import {SearchField, NoMatches} from '../../wishList/SearchField';
 
 export type Wish = Pick<
   Item,
@@ -74,27 +68,20 @@ export function WishPicker({
         />
       }>
       <View style={styles.search}>
-        <TextField
-          label={t('scenarios.picker.search')}
-          returnKeyType="search"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField query={query} onChange={setQuery} />
       </View>
       <LongList
         testID="wish-picker-list"
         data={matches}
         keyExtractor={wish => wish.id}
-        contentContainerStyle={styles.rows}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title={t('scenarios.picker.noMatch')}
-          />
-        }
+
+        ListEmptyComponent={NoMatches}
         renderItem={({item}) => (
-          <WishCheckRow wish={item} ticked={ticked} onChange={setTicked} />
+          <View style={styles.row}>
+            <ListGroup>
+              <WishCheckRow wish={item} ticked={ticked} onChange={setTicked} />
+            </ListGroup>
+          </View>
         )}
       />
     </Sheet>
@@ -103,5 +90,5 @@ export function WishPicker({
 
 const styles = StyleSheet.create({
   search: {paddingHorizontal: space.page, paddingVertical: space.sm},
-  rows: {paddingHorizontal: space.xs},
+  row: {paddingHorizontal: space.page, paddingVertical: space.xs},
 });

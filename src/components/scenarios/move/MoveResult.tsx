@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {decimal, ZERO, type Money} from '../../../rules/money';
 import {directionOf} from '../../../rules/scenarios/figures';
-import {Notice, RichText, Row, StatTile} from '../../base';
+import {Notice, RichText, StatTile, StatTiles} from '../../base';
 import {ResultPage, type ResultProps} from '../ResultPage';
 import {MonthCard} from './MonthCard';
 import {moveWorking} from './moveWorking';
@@ -15,8 +15,7 @@ export function MoveResult(props: ResultProps<'move'>) {
   const {inputs, result} = props.run;
   const {before, after, monthlyChange, paybackMonths} = result;
   const verdict = directionOf(monthlyChange);
-  const signed = (amount: Money) =>
-    (decimal(amount).gt(0) ? '+' : '') + format.money(amount);
+  const {signed} = format;
   const size = (amount: Money) => format.money(decimal(amount).abs());
   const cost = format.money(inputs.oneOff ?? ZERO);
   return (
@@ -67,7 +66,7 @@ export function MoveResult(props: ResultProps<'move'>) {
         />
       )}
       <MonthCard result={result} />
-      <Row align="stretch" gap="md">
+      <StatTiles>
         <StatTile
           label={t('scenarios.move.overAYear')}
           value={signed(result.yearlyChange)}
@@ -79,7 +78,7 @@ export function MoveResult(props: ResultProps<'move'>) {
           value={format.money(result.breakEvenIncome)}
           note={t('scenarios.move.breakEvenNote')}
         />
-      </Row>
+      </StatTiles>
     </ResultPage>
   );
 }

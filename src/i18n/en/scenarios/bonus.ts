@@ -22,7 +22,7 @@ export const bonus = {
   allWishes: 'All wishes',
   tickedOf: '{{ticked}} of {{all}}',
   ofBonus: 'Bonus {{amount}}',
-  keptNote: '{{amount}} set aside',
+  plannedNote: '{{amount}} planned',
   verdict: {
     left: 'You set <b>{{share}}</b> of the bonus aside and still have <b>{{amount}}</b> to use freely.',
     exact:
@@ -43,7 +43,7 @@ export const bonus = {
   working: {
     remaining: 'Bonus − goals − savings − wishes',
     goal: '{{name}}: share × 30 ÷ monthly contribution, rounded up',
-    growth_one: 'Savings after {{count}} year',
-    growth_other: 'Savings after {{count}} years',
+    growth_one: 'Savings after {{count}}\u00a0year',
+    growth_other: 'Savings after {{count}}\u00a0years',
   },
 };

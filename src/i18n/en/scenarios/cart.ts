@@ -1,6 +1,6 @@
 export const cart = {
   title: 'Festival cart',
-  blurb: 'Everything, or only your top 3?',
+  blurb: 'Everything, or only your top\u00a03?',
   intro:
     'Fill the cart and rate each thing. Discounts are worked out again for the 3 you want most.',
   more: 'Discounts and shipping (optional)',
@@ -29,13 +29,12 @@ export const cart = {
     name: 'Name',
     price: 'Price',
     quantity: 'Quantity',
-    desire: 'How much do you want it?',
     category: 'Category',
   },
   subtotal: 'Before discounts',
   everything: 'Everything',
   top: 'Top 3',
-  keeps: 'With the top 3 you keep',
+  keeps: 'Buy only the top 3 and keep',
   lines_one: '{{count}} thing in the cart',
   lines_other: '{{count}} things in the cart',
   verdict: {
@@ -54,13 +53,12 @@ export const cart = {
   newWage: 'Work it out again to see your hours of work',
   yourTop: 'Your top 3',
   ranking: 'by desire, then price',
-  leftOut_one: '{{count}} thing can wait',
-  leftOut_other: '{{count}} things can wait',
+  leftOut_one: '{{count}} thing can wait, before discounts',
+  leftOut_other: '{{count}} things can wait, before discounts',
   untouched: 'None of these comes from a budget.',
   noCategories:
     'Lines with a category from Budgets & Goals also show what they do to that budget.',
   delay: 'Goal delay',
-  later: '{{days}} later',
   working: {
     offer: '{{option}}: the discount for each full {{every}} in {{subtotal}}',
     total: '{{option}}: prices − discounts + shipping',

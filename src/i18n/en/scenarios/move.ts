@@ -1,7 +1,7 @@
 export const move = {
   title: 'Moving',
   blurb: 'What is left each month after the move?',
-  intro: 'Set a month where you live now beside a month in the new place.',
+  intro: 'Compare a month where you live now with one in the new place.',
   before: 'Now',
   after: 'After the move',
   more: 'New income, moving costs and more',
@@ -20,7 +20,7 @@ export const move = {
   },
   livingHint: 'Food, bills and going out, without rent or commute.',
   indexHint:
-    'With here as 100, a place that is 10% cheaper is 90. It never touches rent.',
+    'With here as 100, a place that is 10% cheaper is 90. Rent is not affected.',
   newIncomeHint: 'Leave blank if it stays the same.',
   otherFixedHint: 'Loans, insurance and others that a move does not change.',
   currentIndexHint: '100 unless you are comparing two published indices.',

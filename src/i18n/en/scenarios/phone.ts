@@ -41,7 +41,7 @@ export const phone = {
   keep: 'Keep it',
   change: 'Change now',
   looksAhead:
-    'What you paid for your phone is spent either way, so it is left out here.',
+    'What you paid for your phone is spent either way, so it is left out here. Changing counts a year of the new phone’s full price, less its resale value.',
   addKeeping: 'Add repairs and next year’s trade-in to compare with keeping it',
   byYears: 'Yearly cost by years used',
   breakEven:

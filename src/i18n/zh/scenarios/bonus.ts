@@ -22,7 +22,7 @@ export const bonus: typeof en.scenarios.bonus = {
   allWishes: '全部心愿',
   tickedOf: '已选 {{ticked}} / {{all}}',
   ofBonus: '奖金 {{amount}}',
-  keptNote: '存下 {{amount}}',
+  plannedNote: '已分配 {{amount}}',
   verdict: {
     left: '存下奖金的 <b>{{share}}</b>，还有 <b>{{amount}}</b> 可以自由支配。',
     exact: '奖金刚好分完，其中 <b>{{share}}</b> 存了下来。',
@@ -41,7 +41,7 @@ export const bonus: typeof en.scenarios.bonus = {
   working: {
     remaining: '奖金 − 目标 − 储蓄 − 心愿',
     goal: '{{name}}：分到的金额 × 30 ÷ 每月存入，向上取整',
-    growth_one: '{{count}} 年后的储蓄',
-    growth_other: '{{count}} 年后的储蓄',
+    growth_one: '{{count}}\u00a0年后的储蓄',
+    growth_other: '{{count}}\u00a0年后的储蓄',
   },
 };

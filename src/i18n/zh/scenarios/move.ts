@@ -39,7 +39,7 @@ export const move: typeof en.scenarios.move = {
   whereItGoes: '收入去向',
   parts: {
     disposable: '结余',
-    otherFixed: '其他固定',
+    otherFixed: '其他固定支出',
     living: '生活开销',
     commute: '通勤',
     rent: '房租',

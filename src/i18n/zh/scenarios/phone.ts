@@ -40,7 +40,8 @@ export const phone: typeof en.scenarios.phone = {
   keepOrChange: '未来 12 个月',
   keep: '再用一年',
   change: '现在就换',
-  looksAhead: '买旧手机的钱换不换都已经花了，所以这里不算。',
+  looksAhead:
+    '买旧手机的钱换不换都已经花了，所以这里不算。现在就换的花费，按新机原价减去二手价再摊到每年。',
   addKeeping: '填上维修费和一年后的抵扣价，和再用一年比一比',
   byYears: '不同使用年限的年均花费',
   breakEven: '用满 <b>{{years}}</b>，年均花费就不高于旧手机。',
