@@ -31,7 +31,7 @@ const babelPlugin = (name, filter) => ({
 
 const compiler = {
   ...babelPlugin('babel-plugin-react-compiler', {
-    id: normalizePath(here('../src/**/{*.tsx,use*.ts}')),
+    id: normalizePath(here('../src/**')),
   }),
   enforce: 'pre',
 };
@@ -53,6 +53,8 @@ export default defineConfig(({mode}) => {
       extensions,
     },
     optimizeDeps: {
+      // Only compiled code imports it, so the first scan would miss it and reload the page.
+      include: ['react/compiler-runtime'],
       rolldownOptions: {
         resolve: {extensions},
         plugins: [worklets],

@@ -40,7 +40,7 @@ export function SubstitutesCard({
   const widestCount =
     widestInEms(substitutes.map(({count}) => format.number(count))) *
     typeScale.title.fontSize;
-  const minWidth =
+  const flexBasis =
     Math.max(NARROWEST_TILE, widestCount + ICON_ROOM) * textScale;
   const working = () =>
     substitutes.map(({substitute, count}) => ({
@@ -54,7 +54,7 @@ export function SubstitutesCard({
           <View
             key={substitute.id}
             accessible
-            style={[styles.tile, {flexBasis: minWidth}]}>
+            style={[styles.tile, {flexBasis}]}>
             <Row gap="xs">
               {count > 0 && (
                 <Icon

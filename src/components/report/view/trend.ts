@@ -1,7 +1,7 @@
 import type {MonthReport} from '../../../rules/report/monthReport';
 import type {ColumnChartView, Wording} from './types';
 
-const BRIEF_FROM = 10_000;
+const BRIEF_FROM = 100_000;
 
 export function describeTrend(
   {trend, trendTotal, month: shown}: MonthReport,
