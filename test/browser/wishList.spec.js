@@ -97,6 +97,26 @@ test('a swipe gives up, undoes and deletes, with one row open at a time', async 
   await expect(blockedTotal(app)).toHaveText('¥4,386.00');
 });
 
+test('a tap or Enter opens a row, and a drag across it does not', async ({
+  app,
+  page,
+}) => {
+  await app.open({sample: 'demo'});
+  const row = entry(app, 'shoes').getByRole('button').first();
+  const heading = app.control('heading', 'Trail shoes');
+  await row.dragTo(row, {
+    sourcePosition: {x: 150, y: 20},
+    targetPosition: {x: 250, y: 20},
+  });
+  await expect(heading).toBeHidden();
+
+  await row.press('Enter');
+  await expect(heading).toBeVisible();
+  await app.tap('Back');
+  await row.click();
+  await expect(heading).toBeVisible();
+});
+
 for (const [reducedMotion, counts] of [
   ['no-preference', true],
   ['reduce', false],

@@ -51,7 +51,7 @@ interface SwipeActionsProps {
   actions: readonly RowAction[];
   onAction(action: RowAction): void;
   openRow: OpenRow;
-  children(swiped: boolean): ReactNode;
+  children: ReactNode;
 }
 
 export function SwipeActions({
@@ -128,9 +128,7 @@ export function SwipeActions({
     ),
     [revealed, reveal, conceal, styles],
   );
-  return (
-    <Slots value={{children: children(revealed), buttons}}>{swipeable}</Slots>
-  );
+  return <Slots value={{children, buttons}}>{swipeable}</Slots>;
 }
 
 const useStyles = themedStyles(({colors, shadows}) => ({

@@ -1,9 +1,10 @@
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
+import {useTap} from '../../hooks/useTap';
 import type {Item} from '../../rules/records';
 import {actionsFor, type RowAction} from '../../rules/wishList/actions';
-import {useFormat} from '../../hooks/useFormat';
 import {radius, space, themedStyles} from '../../styles';
 import {closeRow, SwipeActions, type OpenRow} from './SwipeActions';
 import {useWishLabel, WishSummary, type WishSummaryProps} from './WishSummary';
@@ -32,41 +33,36 @@ export const WishRow = memo(function SwipeableWish({
     () => actions.map(name => ({name, label: t(`common.${name}`)})),
     [actions, t],
   );
+  const tap = useTap(() => {
+    closeRow(openRow);
+    onOpen(item);
+  });
+
   return (
     <SwipeActions
       subject={item}
       actions={actions}
       openRow={openRow}
       onAction={action => onAction(action, item)}>
-      {swiped => (
-        <Pressable
-          role="button"
-          aria-label={label}
-          accessibilityHint={
-            status === 'cooling' && coolingUntil
-              ? t('wishList.until', {time: format.weekdayAndTime(coolingUntil)})
-              : undefined
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityHint={
+          status === 'cooling' && coolingUntil
+            ? t('wishList.until', {time: format.weekdayAndTime(coolingUntil)})
+            : undefined
+        }
+        accessibilityActions={spokenActions}
+        onAccessibilityAction={({nativeEvent}) => {
+          const action = actions.find(name => name === nativeEvent.actionName);
+          if (action) {
+            onAction(action, item);
           }
-          accessibilityActions={spokenActions}
-          onAccessibilityAction={({nativeEvent}) => {
-            const action = actions.find(
-              name => name === nativeEvent.actionName,
-            );
-            if (action) {
-              onAction(action, item);
-            }
-          }}
-          onPress={() => {
-            // A swipe can end as a press. Gesture Handler's Pressable tells them apart, at twice the cost of a reused row.
-            if (!swiped) {
-              closeRow(openRow);
-              onOpen(item);
-            }
-          }}
-          style={({pressed}) => [styles.row, pressed && styles.pressed]}>
-          <WishSummary item={item} wage={wage} today={today} />
-        </Pressable>
-      )}
+        }}
+        {...tap}
+        style={({pressed}) => [styles.row, pressed && styles.pressed]}>
+        <WishSummary item={item} wage={wage} today={today} />
+      </Pressable>
     </SwipeActions>
   );
 });
