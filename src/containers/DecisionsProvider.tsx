@@ -10,8 +10,8 @@ import {filingMonth} from '../rules/items';
 import {isOpen} from '../rules/records';
 import {giveUp, undoGiveUp} from '../store/thunks/decisions';
 import {deleteItem} from '../store/thunks/items';
-import {BlockSummary, BuyQuestions} from './DecisionSheets';
 import {shortName} from '../utils/shortName';
+import {BlockSummary, BuyQuestions} from './DecisionSheets';
 
 export function DecisionsProvider({children}: {children: ReactNode}) {
   const {t} = useTranslation();

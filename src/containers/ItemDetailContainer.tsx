@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
-import {useWhatIf} from '../hooks/useWhatIf';
 import {useAddToSandbox} from '../hooks/useAddToSandbox';
 import {useDecisions} from '../hooks/useDecisions';
 import {useRouteItem} from '../hooks/useRouteItem';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
+import {useWhatIf} from '../hooks/useWhatIf';
 import type {StackProps} from '../navigation/routes';
 import {itemCost} from '../rules/cost/whatIf';
 import {isOpen} from '../rules/records';

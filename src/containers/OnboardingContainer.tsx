@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useAndroidBack} from '../hooks/useAndroidBack';
 import {useConfirmDiscard} from '../hooks/useOverlays';
 import {useProfileForm} from '../hooks/useProfileForm';
 import {useAppDispatch} from '../hooks/useStore';
@@ -9,7 +10,6 @@ import {
 } from '../screens/OnboardingScreen';
 import {settingsChanged} from '../store/slices/settings';
 import {saveProfile} from '../store/thunks/profile';
-import {useAndroidBack} from '../hooks/useAndroidBack';
 
 export function OnboardingContainer({navigation}: StackProps<'Onboarding'>) {
   const dispatch = useAppDispatch();

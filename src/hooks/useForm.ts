@@ -11,10 +11,10 @@ import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import type * as z from 'zod';
 import {i18nFor, type Language} from '../i18n';
+import {check} from '../rules/check';
 import {createFieldRules, type FieldRules} from '../utils/fieldRules';
 import type {Format} from '../utils/format';
 import {useFormat} from './useFormat';
-import {check} from '../rules/check';
 
 interface FormOptions<Values, Output> {
   /** Keep its identity stable: a module-level function, or one from useCallback. */

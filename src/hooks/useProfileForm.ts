@@ -1,6 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
+import {check} from '../rules/check';
 import {CURRENCIES, type Currency} from '../rules/currencies';
 import {LAST_PAYDAY, MAX_HOURS_PER_MONTH} from '../rules/limits';
 import {decimal} from '../rules/money';
@@ -17,7 +18,6 @@ import {createFieldRules, type FieldRules} from '../utils/fieldRules';
 import {createFormat, type Format} from '../utils/format';
 import {useForm} from './useForm';
 import {useAppSelector} from './useStore';
-import {check} from '../rules/check';
 
 function paySchema({optional, money, whole}: FieldRules, currency: Currency) {
   return z.object({

@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
 import * as z from 'zod';
-import {useForm} from './useForm';
 import type {WhatIf} from '../rules/cost/whatIf';
 import {MAX_PRICE} from '../rules/limits';
 import type {FieldRules} from '../utils/fieldRules';
+import {useForm} from './useForm';
 
 export const QUESTIONS = ['price', 'day', 'instalments', 'uses'] as const;
 

@@ -11,8 +11,8 @@ import {
   Screen,
   Text,
 } from '../components/base';
-import {substituteTitle} from '../components/settings/substituteTitle';
 import {substituteIcon} from '../components/settings/substituteIcon';
+import {substituteTitle} from '../components/settings/substituteTitle';
 import {useFormat} from '../hooks/useFormat';
 import type {Simulation} from '../rules/cost/simulation';
 import type {Substitute} from '../rules/records';

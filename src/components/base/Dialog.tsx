@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import type {ConfirmRequest} from '../../hooks/useOverlays';
 import {layout, radius, space, themedStyles} from '../../styles';
+import {takeAndroidBack} from '../../utils/androidBack';
 import {Button} from './Button';
 import {Row, Stack} from './Flex';
 import {Text} from './Text';
-import {takeAndroidBack} from '../../utils/androidBack';
 
 export interface DialogProps extends ConfirmRequest {
   onAnswer(confirmed: boolean): void;

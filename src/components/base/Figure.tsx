@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {typeScale, useDisplay} from '../../styles';
-import {Text, type TextProps} from './Text';
 import {useWidth} from '../../hooks/useWidth';
+import {typeScale, useDisplay} from '../../styles';
 import {widthInEms} from '../../utils/textWidth';
+import {Text, type TextProps} from './Text';
 
 /** The largest size, up to the variant's own, at which the text fits the view that takes `onLayout`. */
 export function useFittedType(

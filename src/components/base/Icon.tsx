@@ -2,7 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
-import {type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {inkOf, useDisplay, useTheme, type Ink} from '../../styles';
 
 export type IconName = IoniconsIconName;

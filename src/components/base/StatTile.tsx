@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
+import type {ReactNode} from 'react';
 import {space, useDisplay, type Ink} from '../../styles';
 import {Card, TouchableCard} from './Card';
 import {Figure} from './Figure';
-import {Text} from './Text';
-import type {ReactNode} from 'react';
 import {Row} from './Flex';
+import {Text} from './Text';
 
 interface StatTileProps {
   label: string;

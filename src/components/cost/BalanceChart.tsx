@@ -11,6 +11,7 @@ import Svg, {
   Text as SvgText,
 } from 'react-native-svg';
 import {useFormat} from '../../hooks/useFormat';
+import {useWidth} from '../../hooks/useWidth';
 import {plusDays, type LocalDate} from '../../rules/calendar';
 import {CURVE_DAYS} from '../../rules/cost/curve';
 import type {Decimal} from '../../rules/money';
@@ -21,7 +22,6 @@ import {
   TICK_GAP,
   type ChartScale,
 } from './chartScale';
-import {useWidth} from '../../hooks/useWidth';
 
 export interface ChartLine {
   /** Balances on days 0 to 30. */

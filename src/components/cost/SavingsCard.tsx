@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import type {SavingsPoint} from '../../rules/cost/savings';
 import type {Simulation} from '../../rules/cost/simulation';
+import {useDisplay, layout} from '../../styles';
 import {Bar, Row, Stack, Text} from '../base';
 import {CostCard} from './CostCard';
-import {useDisplay, layout} from '../../styles';
 
 export function SavingsBars({savings}: {savings: readonly SavingsPoint[]}) {
   const {t} = useTranslation();

@@ -9,10 +9,10 @@ import {
   typeScale,
   useDisplay,
 } from '../../styles';
-import {Icon, Row, Text} from '../base';
-import {CostCard, CostPrompt} from './CostCard';
-import {substituteIcon} from '../settings/substituteIcon';
 import {widestInEms} from '../../utils/textWidth';
+import {Icon, Row, Text} from '../base';
+import {substituteIcon} from '../settings/substituteIcon';
+import {CostCard, CostPrompt} from './CostCard';
 
 const NARROWEST_TILE = 76;
 const ICON_ROOM = 26;

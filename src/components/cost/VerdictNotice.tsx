@@ -5,8 +5,8 @@ import type {LocalDate} from '../../rules/calendar';
 import type {Verdict} from '../../rules/cost/verdict';
 import type {Tint} from '../../styles';
 import type {Format} from '../../utils/format';
-import {Notice, type IconName, type RichMessage} from '../base';
 import {shortName} from '../../utils/shortName';
+import {Notice, type IconName, type RichMessage} from '../base';
 
 const LOOKS: Record<Verdict['kind'], {icon: IconName; tint: Tint}> = {
   belowZero: {icon: 'alert-circle-outline', tint: 'red'},

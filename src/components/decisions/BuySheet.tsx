@@ -7,8 +7,8 @@ import {DEFAULT_REGRET_DAYS} from '../../rules/items';
 import type {OpenItem} from '../../rules/records';
 import type {BuyChoices} from '../../store/thunks/decisions';
 import {useTheme} from '../../styles';
-import {Button, CheckRow, ListGroup, ListRow, Sheet} from '../base';
 import {shortName} from '../../utils/shortName';
+import {Button, CheckRow, ListGroup, ListRow, Sheet} from '../base';
 
 interface BuySheetProps {
   item: OpenItem;

@@ -4,8 +4,8 @@ import {useServices} from '../../hooks/useServices';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Item} from '../../rules/records';
 import {selectCategory} from '../../store/selectors/finances';
-import {IconBadge} from '../base';
 import {themedStyles, radius} from '../../styles';
+import {IconBadge} from '../base';
 
 /** The item's photo, else its category's icon. */
 export function ItemBadge({

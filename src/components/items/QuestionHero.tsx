@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import type {Item} from '../../rules/records';
 import {radius, space, themedStyles, useDisplay} from '../../styles';
+import {shortName} from '../../utils/shortName';
 import {Stack, Text} from '../base';
 import {ItemBadge} from './ItemBadge';
-import {shortName} from '../../utils/shortName';
 
 export function QuestionHero({
   item,

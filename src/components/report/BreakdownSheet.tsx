@@ -2,13 +2,13 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import {totalPrice} from '../../rules/prices';
 import type {DecidedItem} from '../../rules/records';
 import {newestFirst} from '../../rules/report/monthReport';
 import {space} from '../../styles';
 import {ListGroup, ListRow, LongList, SectionHeader, Sheet} from '../base';
 import {ItemBadge} from '../items/ItemBadge';
 import type {Breakdown, ItemGroup} from './view';
-import {totalPrice} from '../../rules/prices';
 
 const isGroup = (row: ItemGroup | DecidedItem) => 'items' in row;
 

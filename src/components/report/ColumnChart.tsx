@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
+import {useWidth} from '../../hooks/useWidth';
 import {fonts, typeScale, useDisplay, useTheme} from '../../styles';
 import {drawColumnChart} from './drawings/columnChart';
 import type {ColumnChartView} from './view';
-import {useWidth} from '../../hooks/useWidth';
 
 const HEIGHT_WITHOUT_TEXT = 62;
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import {QUESTIONS, type WhatIfState} from '../../hooks/useWhatIf';
 import {plusDays, type LocalDate} from '../../rules/calendar';
 import type {ItemCost} from '../../rules/cost/whatIf';
 import type {Money} from '../../rules/money';
@@ -17,7 +18,6 @@ import {
   TextField,
 } from '../base';
 import {DayStepper} from '../cost/DayStepper';
-import {QUESTIONS, type WhatIfState} from '../../hooks/useWhatIf';
 
 interface WhatIfPanelProps {
   whatIf: WhatIfState;

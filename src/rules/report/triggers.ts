@@ -1,5 +1,5 @@
 import {weekdayOf} from '../calendar';
-import {type Decimal} from '../money';
+import type {Decimal} from '../money';
 import {totalPrice} from '../prices';
 import {SOURCES, type DecidedItem, type Source} from '../records';
 

@@ -1,13 +1,13 @@
 import {strFromU8, strToU8} from 'fflate';
 import * as z from 'zod';
 import type {Timestamp} from '../../rules/calendar';
+import {check} from '../../rules/check';
 import {timestampSchema} from '../../rules/records/values';
 import {groupByMonth} from '../itemsByMonth';
 import {FORMAT_VERSION, userRecords} from '../persist/format';
 import type {UserData} from '../userData';
-import {MAX_ITEMS, MAX_RECORDS_BYTES, Refusal} from './refusal';
 import {findRepeated, withoutLooseEnds} from './references';
-import {check} from '../../rules/check';
+import {MAX_ITEMS, MAX_RECORDS_BYTES, Refusal} from './refusal';
 
 export const RECORDS_ENTRY = 'afterwant.json';
 export const PHOTOS_ENTRY = 'photos/';

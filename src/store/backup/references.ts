@@ -1,4 +1,4 @@
-import {type Item} from '../../rules/records';
+import type {Item} from '../../rules/records';
 import {withItems} from '../../rules/sandbox/sets';
 import type {UserData} from '../userData';
 

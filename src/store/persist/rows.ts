@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import {check} from '../../rules/check';
 import type {KeyValueStorage} from '../../services/storage';
 import {FORMAT_VERSION} from './format';
 import type {Page} from './pages';
-import {check} from '../../rules/check';
 
 export type LoadFault = 'unreadable' | 'damaged' | 'newer';
 

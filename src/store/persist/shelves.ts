@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import {check} from '../../rules/check';
 import {entitlementSchema, type Item} from '../../rules/records';
 import {groupByMonth, monthsOf} from '../itemsByMonth';
 import type {StoredData} from '../userData';
 import {userRecords} from './format';
-import {check} from '../../rules/check';
 
 /** Named lists of records: one for each kind, and one for each month of items. */
 export type Shelves = Map<string, readonly object[]>;

@@ -1,6 +1,7 @@
 import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Month} from '../../rules/calendar';
-import {type Decimal} from '../../rules/money';
+import type {Decimal} from '../../rules/money';
+import {totalPrice} from '../../rules/prices';
 import {
   isOpen,
   type BlockedItem,
@@ -12,7 +13,6 @@ import {findItem} from '../itemsByMonth';
 import {sameRecords} from '../lists';
 import type {RootState} from '../types';
 import {selectThisMonth} from './session';
-import {totalPrice} from '../../rules/prices';
 
 export interface MonthSummary {
   open: OpenItem[];

@@ -4,6 +4,7 @@ import {AccessibilityInfo} from 'react-native';
 import {useForm} from '../../../hooks/useForm';
 import {useFormat} from '../../../hooks/useFormat';
 import type {CartLine, Category} from '../../../rules/records';
+import {nextKey} from '../../../utils/nextKey';
 import {
   Button,
   Choices,
@@ -14,9 +15,8 @@ import {
   Sheet,
   TextField,
 } from '../../base';
-import {lineSchema} from './cartFields';
-import {nextKey} from '../../../utils/nextKey';
 import {DesireField} from '../../itemForm/DesireField';
+import {lineSchema} from './cartFields';
 
 interface CartLineSheetProps {
   /** Absent for a new line. */

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {G, Line, Rect, Text as SvgText} from 'react-native-svg';
+import {useWidth} from '../../../hooks/useWidth';
 import {larger, sum, type Amount} from '../../../rules/money';
 import {
   fonts,
@@ -11,7 +12,6 @@ import {
 import {Bar, Stack, ValueRow} from '../../base';
 import {LineKey} from '../../cost/BalanceChart';
 import {Key} from './Legend';
-import {useWidth} from '../../../hooks/useWidth';
 
 export interface Column {
   label: string;

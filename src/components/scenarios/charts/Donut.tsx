@@ -9,9 +9,9 @@ import {
   useTheme,
   type ColorName,
 } from '../../../styles';
+import {widthInEms} from '../../../utils/textWidth';
 import {Stack} from '../../base';
 import {LegendRow} from './Legend';
-import {widthInEms} from '../../../utils/textWidth';
 
 export interface Slice {
   label: string;

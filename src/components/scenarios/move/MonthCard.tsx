@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
-import type {MoveResult} from '../../../rules/records';
 import {ZERO} from '../../../rules/money';
+import type {MoveResult} from '../../../rules/records';
 import {Stack, TitledCard} from '../../base';
 import {Columns} from '../charts/Columns';
 import {LegendRow} from '../charts/Legend';
