@@ -1,4 +1,4 @@
-import {radius, space, themedStyles} from '../../styles';
+import {radius, space, themedStyles, useDisplay} from '../../styles';
 import {Row} from './Flex';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -25,6 +25,7 @@ export function Chip({
   grow,
 }: ChipProps) {
   const styles = useStyles();
+  const {largeText} = useDisplay();
   const isAction = selected === undefined;
   const restingInk = isAction || disabled ? 'secondary' : 'text';
   const ink = selected ? 'onBand' : restingInk;
@@ -35,7 +36,12 @@ export function Chip({
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected, grow && styles.grow]}>
+      style={[
+        styles.chip,
+        selected && styles.selected,
+        grow && styles.grow,
+        grow && largeText && styles.half,
+      ]}>
       {icon && <Icon name={icon} size={16} color={ink} />}
       <Text variant="label" color={ink} numberOfLines={2} style={styles.label}>
         {label}
@@ -95,5 +101,6 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.primaryFill,
   },
   grow: {flexGrow: 1, paddingHorizontal: space.xs},
+  half: {minWidth: '45%'},
   label: {flexShrink: 1, fontVariant: ['tabular-nums']},
 }));

@@ -5,6 +5,9 @@ import {Card, TouchableCard} from './Card';
 import {Figure} from './Figure';
 import {Row} from './Flex';
 import {Text} from './Text';
+import {widthInEms} from '../../utils/textWidth';
+
+const SMALLEST_FIGURE = 13;
 
 interface StatTileProps {
   label: string;
@@ -24,7 +27,7 @@ export function StatTile({label, value, note, color, onPress}: StatTileProps) {
     styles.tile,
     useDisplay().largeText
       ? styles.alone
-      : {minWidth: 2 * space.md + value.length * 8},
+      : {minWidth: 2 * space.md + widthInEms(value) * SMALLEST_FIGURE},
   ];
   const content = (
     <>

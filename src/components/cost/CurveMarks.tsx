@@ -4,6 +4,10 @@ import {CURVE_DAYS, type Curve} from '../../rules/cost/curve';
 import {useChartText, useTheme} from '../../styles';
 import type {ChartScale} from './chartScale';
 
+/** A purchase is often moved to just after payday, and its ring must not cover the word. */
+const BELOW_RING = 10;
+const LABEL_DAYS = 9;
+
 /** The paydays, red days, payments and the day being read, on top of the curve. */
 export function CurveMarks({
   curve,
@@ -21,8 +25,16 @@ export function CurveMarks({
     cx: x(day),
     cy: y(curve.points[day]?.ifBought.toNumber() ?? 0),
   });
+  const lowestBeside = (payday: number) =>
+    Math.max(
+      ...curve.points
+        .slice(payday, payday + LABEL_DAYS)
+        .map(({day}) => at(day).cy),
+    );
+
   return (
     <G>
+      {' '}
       {readDay > 0 && (
         <Line
           x1={x(readDay)}
@@ -50,7 +62,7 @@ export function CurveMarks({
               {...chartText}
               x={x(day) + side * 9}
               y={Math.min(
-                at(day).cy + 2 * chartText.fontSize,
+                lowestBeside(day) + BELOW_RING + chartText.fontSize,
                 plot.bottom - 18,
               )}
               textAnchor={side > 0 ? 'start' : 'end'}

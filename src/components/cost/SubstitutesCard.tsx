@@ -13,6 +13,7 @@ import {widestInEms} from '../../utils/textWidth';
 import {Icon, Row, Text} from '../base';
 import {substituteIcon} from '../settings/substituteIcon';
 import {CostCard, CostPrompt} from './CostCard';
+import {shortName} from '../../utils/shortName';
 
 const NARROWEST_TILE = 76;
 const ICON_ROOM = 26;
@@ -55,7 +56,9 @@ export function SubstitutesCard({
             key={substitute.id}
             accessible
             style={[styles.tile, {flexBasis}]}>
-            <Row gap="xs">
+            <Row
+              gap="xs"
+              style={{minHeight: typeScale.title.lineHeight * textScale}}>
               {count > 0 && (
                 <Icon
                   name={substituteIcon(substitute)}
@@ -69,12 +72,8 @@ export function SubstitutesCard({
                 {count > 0 ? format.number(count) : t('common.lessThanOne')}
               </Text>
             </Row>
-            <Text
-              variant="caption"
-              color="secondary"
-              align="center"
-              numberOfLines={2}>
-              {format.substitute(substitute, Math.max(1, count))}
+            <Text variant="caption" color="secondary" align="center">
+              {shortName(format.substitute(substitute, Math.max(1, count)))}
             </Text>
           </View>
         ))}
@@ -88,7 +87,6 @@ const useStyles = themedStyles(({colors}) => ({
     flexGrow: 1,
     maxWidth: '100%',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     paddingVertical: 10,
     paddingHorizontal: 2,
     borderRadius: radius.field,

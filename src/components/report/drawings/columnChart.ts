@@ -55,8 +55,10 @@ export function drawColumnChart(
         ? Math.max(LEAST_HEIGHT, ((baseline - textRow) * value) / highest)
         : EMPTY_HEIGHT;
     const resting = value > 0 ? colors[`${hue}Soft`] : colors.rule;
+    const centreWithin = (half: number) =>
+      Math.min(width - half, Math.max(half, left + barWidth / 2));
     const text = (words: string, y: number, size: number) =>
-      markup`<text x="${left + barWidth / 2}" y="${y}" text-anchor="middle" font-family="${fontFamily}" font-size="${size}" fill="${stressed ? colors.text : colors.secondary}">${words}</text>`;
+      markup`<text x="${centreWithin((words.length * DIGIT_EMS * size) / 2)}" y="${y}" text-anchor="middle" font-family="${fontFamily}" font-size="${size}" fill="${stressed ? colors.text : colors.secondary}">${words}</text>`;
     return [
       markup`<rect x="${left}" y="${baseline - rise}" width="${barWidth}" height="${rise}" rx="${Math.min(4, rise / 2, barWidth / 3)}" fill="${stressed ? colors[hue] : resting}"/>`,
       value > 0 &&

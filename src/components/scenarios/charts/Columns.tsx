@@ -4,6 +4,7 @@ import {useWidth} from '../../../hooks/useWidth';
 import {larger, sum, type Amount} from '../../../rules/money';
 import {
   fonts,
+  space,
   useChartText,
   useDisplay,
   useTheme,
@@ -12,6 +13,8 @@ import {
 import {Bar, Stack, ValueRow} from '../../base';
 import {LineKey} from '../../cost/BalanceChart';
 import {Key} from './Legend';
+import {useFormat} from '../../../hooks/useFormat';
+import {widestInEms} from '../../../utils/textWidth';
 
 export interface Column {
   label: string;
@@ -46,6 +49,10 @@ function Upright({label, columns, level, most}: ColumnsProps & {most: number}) {
 
   const y = (amount: number) => BASE - (amount / most) * (BASE - TOP);
   const slot = width / columns.length;
+  const valueSize = Math.min(
+    13,
+    (slot - space.xs) / widestInEms(columns.map(({value}) => value)),
+  );
   const thickness = Math.min(WIDEST_COLUMN, slot * 0.66);
 
   function drawColumn({parts, ...words}: Column, index: number) {
@@ -72,7 +79,7 @@ function Upright({label, columns, level, most}: ColumnsProps & {most: number}) {
           y={BASE + 17}
           textAnchor="middle"
           fontFamily={fonts.semibold}
-          fontSize={Math.min(13, slot / (words.value.length * 0.7))}
+          fontSize={valueSize}
           fill={colors.text}>
           {words.value}
         </SvgText>
@@ -126,13 +133,23 @@ function Upright({label, columns, level, most}: ColumnsProps & {most: number}) {
 /** Large text finds no room under a column, so the columns then lie down as bars. */
 export function Columns(props: ColumnsProps) {
   const {columns, level} = props;
+  const format = useFormat();
   const most =
     Math.max(
       Number(level?.amount ?? 0),
       ...columns.map(({parts}) => stackOf(parts)),
     ) || 1;
+  const levelBar: Column[] = level
+    ? [
+        {
+          label: level.label,
+          value: format.number(level.amount),
+          parts: [{amount: level.amount, color: 'chartNeutral'}],
+        },
+      ]
+    : [];
   return useDisplay().largeText ? (
-    columns.map(({label, value, parts}) => (
+    [...levelBar, ...columns].map(({label, value, parts}) => (
       <Stack key={label} accessible gap="xs">
         <ValueRow variant="small" label={label} value={value} />
         <Bar
