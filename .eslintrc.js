@@ -73,6 +73,12 @@ const missingFromHermes = [
   ].map(property => ({object: 'Intl', property, message})),
 ];
 
+const textOutsideText = {
+  selector:
+    'JSXElement[openingElement.name.name!=/^((Native|Svg)?Text|Figure)$/] > :matches(JSXText[value!=/^\\s*\\n\\s*$/], JSXExpressionContainer[expression.value=type(string)])',
+  message: 'A browser draws loose text, even a space, but a phone refuses it.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -115,6 +121,7 @@ module.exports = {
         ...restrictImports(deviceLibraries),
         '@typescript-eslint/no-explicit-any': 'error',
         'react-native/no-color-literals': 'error',
+        'no-restricted-syntax': ['error', textOutsideText],
         'no-restricted-properties': ['error', ...missingFromHermes],
         'no-restricted-globals': [
           'error',

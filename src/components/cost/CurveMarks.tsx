@@ -34,7 +34,6 @@ export function CurveMarks({
 
   return (
     <G>
-      {' '}
       {readDay > 0 && (
         <Line
           x1={x(readDay)}

@@ -46,7 +46,6 @@ function Upright({label, columns, level, most}: ColumnsProps & {most: number}) {
   const chartText = useChartText();
   const {width, onLayout} = useWidth();
   const levelAt = Number(level?.amount ?? 0);
-
   const y = (amount: number) => BASE - (amount / most) * (BASE - TOP);
   const slot = width / columns.length;
   const valueSize = Math.min(

@@ -74,7 +74,6 @@ export function WishPicker({
         testID="wish-picker-list"
         data={matches}
         keyExtractor={wish => wish.id}
-
         ListEmptyComponent={NoMatches}
         renderItem={({item}) => (
           <View style={styles.row}>
