@@ -28,7 +28,7 @@ test('a tick of the clock renders only the countdowns that changed', async () =>
 test('a screen reader can give up and undo from the row', async () => {
   const device = await renderApp({sample: 'demo'});
   fireEvent.press(screen.getByRole('button', {name: 'Search'}));
-  fireEvent.changeText(screen.getByPlaceholderText(/^Search/), 'headphones');
+  fireEvent.changeText(screen.getByPlaceholderText('Search'), 'headphones');
   const row = status =>
     screen.findByRole('button', {
       name: `Headphones, ¥3,299.00, 5 stars, ${status}`,

@@ -91,7 +91,7 @@ test.describe('in New York', () => {
       Date.parse('2027-03-14T13:00-04:00') / HOUR,
     );
     await app.moveClockTo('2027-03-14T12:30');
-    await expect(app.text(/^Cooling · \d+\smin left$/)).toBeVisible();
+    await expect(app.text(/^Cooling · \d+\u00a0min left$/)).toBeVisible();
     await app.waitHours(1);
     await expect(app.button('Buy')).toBeEnabled();
   });
@@ -154,7 +154,7 @@ test('a block can go towards a goal, and Undo takes both back but not the wait',
 }) => {
   await app.open({sample: 'demo', open: 'item/headphones'});
   await app.tap('Give up');
-  await expect(app.text(/That is 44.0\sh of work/)).toBeVisible();
+  await expect(app.text(/That is 44.0\u00a0h of work/)).toBeVisible();
   await app.tap('Travel fund');
   await expect(
     app.text('Put towards Travel fund: +\u2060¥3,299.00 · 66 days sooner'),

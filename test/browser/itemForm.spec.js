@@ -13,7 +13,7 @@ test('the cost and the wait show while the price is typed', async ({
     '44.0 h of work',
     '109 coffees',
     'Over budget',
-    /^This one will cool for 48\sh, until Saturday 21:4\d\.$/,
+    /^This one will cool for 48\u00a0h, until Saturday 21:4\d\.$/,
   ]) {
     await expect(app.text(text)).toBeInViewport();
   }
@@ -24,7 +24,7 @@ test('the cost and the wait show while the price is typed', async ({
   await app.type('Price', '600');
   await expect(app.text(/will cool/)).toBeHidden();
   await app.choose('4 stars');
-  await expect(app.text(/will cool for 24\sh, until Friday/)).toBeVisible();
+  await expect(app.text(/will cool for 24\u00a0h, until Friday/)).toBeVisible();
 
   await app.choose('Clothes');
   await expect(app.text('Over budget')).toBeVisible();
@@ -94,7 +94,9 @@ test('an edit says what becomes of the wait, and can clear the note and category
   await app.open({sample: 'demo', open: 'item/headphones'});
   await app.tap('Edit');
   await app.type('Price', '3500');
-  await expect(app.text(/48\sh from now, until Saturday 21:4/)).toBeVisible();
+  await expect(
+    app.text(/48\u00a0h from now, until Saturday 21:4/),
+  ).toBeVisible();
   await app.type('Price', '99');
   await expect(app.text(/keeps cooling until Saturday 04:4/)).toBeVisible();
   await app.type('Note', ' ');

@@ -59,7 +59,7 @@ test('every card follows a what-if, and only a kept price is saved', async ({
   await expect(card(app, 'Next 30 days')).toContainText('Lowest ¥2,800.00');
   await app.tap('Buy a day earlier');
   await expect(
-    app.text(/^Buying on 14\sJan puts you below zero for 1\sday\./),
+    app.text(/^Buying on 14\u00a0Jan puts you below zero for 1\u00a0day\./),
   ).toBeVisible();
 
   await app.choose('Instalments');
@@ -99,6 +99,6 @@ test('a stale balance claims nothing until its estimate is confirmed', async ({
   await expect(app.field('Current balance')).toHaveValue('2,800');
   await app.tap('Save');
   await expect(
-    app.text(/puts you below zero for 1\sday\. Wait until 15\sJan/),
+    app.text(/puts you below zero for 1\u00a0day\. Wait until 15\u00a0Jan/),
   ).toBeVisible();
 });
